@@ -28,9 +28,9 @@ export function groupByCategory(items, categories) {
     .filter((group) => group.items.length > 0);
 }
 
-/** Groups the items of `list` as its screen, Pack mode and exports show them. */
-export function groupListItems({ list, items, categories, locale }) {
-  return groupByCategory(list.itemOrder === 'name' ? sortByName(items, locale) : items, categories);
+/** Groups a list's items as its screen, Pack mode and exports show them. */
+export function groupListItems({ itemOrder, items, categories, locale }) {
+  return groupByCategory(itemOrder === 'name' ? sortByName(items, locale) : items, categories);
 }
 
 /** Merges the groups whose categories have the same name. The uncategorized group stays last. */

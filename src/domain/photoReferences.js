@@ -1,3 +1,4 @@
+import { getBaseItems } from './itemLookup';
 import { memoizeByReference } from './memoizeByReference';
 
 const getItemPhotoFileNames = memoizeByReference((items) =>
@@ -5,12 +6,15 @@ const getItemPhotoFileNames = memoizeByReference((items) =>
 );
 
 /** Returns the Set of photo file names that any record of `data` refers to. */
-export function getPhotoFileNames({ itemsByListId, documents }) {
-  return new Set([
-    ...Object.values(itemsByListId).flatMap((items) => getItemPhotoFileNames(items)),
-    ...documents.flatMap((document) => document.photoFileNames),
-  ]);
-}
+export const getPhotoFileNames = memoizeByReference(
+  ({ itemsByListId, documents }) =>
+    new Set([
+      ...Object.values(itemsByListId).flatMap((items) =>
+        getItemPhotoFileNames(getBaseItems(items)),
+      ),
+      ...documents.flatMap((document) => document.photoFileNames),
+    ]),
+);
 
 /** Returns `data` without its references to photos that are not in the Set `fileNames`. */
 export function removeMissingPhotos(data, fileNames) {

@@ -13,7 +13,7 @@ export const APPEARANCES = ['system', 'light', 'dark'];
 
 // Ids become parts of storage keys and links, and photo file names become paths.
 const id = z.string().regex(/^[a-z\d][\w-]*$/i);
-export const photoFileNameSchema = z.string().regex(/^[\w-]{1,80}\.jpg$/);
+const photoFileNameSchema = z.string().regex(/^[\w-]{1,80}\.jpg$/);
 
 const timestamp = z.iso.datetime();
 const calendarDate = z.iso.date();
@@ -66,7 +66,7 @@ export const categorySchema = z.object({
   icon: allowNull(z.string()),
 });
 
-export const itemSchema = z.object({
+const itemSchema = z.object({
   id,
   listId: id,
   categoryId: id.nullable(),
@@ -159,4 +159,33 @@ export function createEmptyData() {
     categoriesByListId: {},
     itemsByListId: {},
   };
+}
+
+function hasUniqueIds(records) {
+  return new Set(records.map((record) => record.id)).size === records.length;
+}
+
+function hasConsistentIds({ lists, documents, serviceEntries, categoriesByListId, itemsByListId }) {
+  const matchesLists = (recordsByListId) =>
+    Object.keys(recordsByListId).length === lists.length &&
+    lists.every(
+      (list) =>
+        Object.hasOwn(recordsByListId, list.id) &&
+        recordsByListId[list.id].every((record) => record.listId === list.id),
+    ) &&
+    hasUniqueIds(Object.values(recordsByListId).flat());
+  return (
+    [lists, documents, serviceEntries].every(hasUniqueIds) &&
+    [categoriesByListId, itemsByListId].every(matchesLists)
+  );
+}
+
+/** Validates every record of `data` from a file, and fills in defaults. Throws if invalid. */
+export function parseData(data) {
+  const schema = z.object({
+    ...RECORD_SCHEMAS,
+    categoriesByListId: z.record(id, z.array(categorySchema)),
+    itemsByListId: z.record(id, z.array(itemSchema)),
+  });
+  return schema.refine(hasConsistentIds).parse(data);
 }

@@ -1,0 +1,51 @@
+import { FREE_ENTITLEMENT } from '../domain/premium';
+import { entitlementSchema } from '../domain/records';
+import { ignoreError, waitWithTimeout } from '../domain/promises';
+
+// The key has no generation prefix, so neither a restore nor "Delete all data" touches it.
+const ENTITLEMENT_KEY = 'entitlement';
+const CHECK_TIMEOUT_MS = 8000;
+
+export async function loadCachedEntitlement(store) {
+  try {
+    const json = await store.services.storage.getItem(ENTITLEMENT_KEY);
+    store.setState({ entitlement: entitlementSchema.parse(JSON.parse(json)) });
+  } catch {
+    // Without a readable cache the free tier applies until the store answers.
+  }
+}
+
+async function cacheEntitlement(store, { isPremium, isTrial, expiresAt }) {
+  const now = new Date();
+  const entitlement = { isPremium, isTrial, expiresAt, lastCheckedAt: now.toISOString() };
+  store.setState({ entitlement });
+  await store.services.storage
+    .setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement))
+    .catch(ignoreError);
+}
+
+/** Replaces the cached entitlement with the store's answer. A slow or failed check keeps it. */
+export async function checkEntitlement(store) {
+  const { entitlement: previousEntitlement } = store.getState();
+  const request = store.services.billing.getEntitlement();
+  const entitlement = await waitWithTimeout(request, CHECK_TIMEOUT_MS).catch(ignoreError);
+  // A purchase that finished during the check is newer than this answer.
+  const isCurrent = store.getState().entitlement === previousEntitlement;
+  if (entitlement && isCurrent) await cacheEntitlement(store, entitlement);
+  store.setState({ isEntitlementChecked: true });
+}
+
+export function loadOffers(store) {
+  return waitWithTimeout(store.services.billing.getOffers(), CHECK_TIMEOUT_MS);
+}
+
+export async function purchasePremium(store, productId) {
+  await cacheEntitlement(store, await store.services.billing.purchase(productId));
+}
+
+/** Resolves to whether the store knows an active subscription. */
+export async function restorePremium(store) {
+  const entitlement = (await store.services.billing.restore()) ?? FREE_ENTITLEMENT;
+  await cacheEntitlement(store, entitlement);
+  return entitlement.isPremium;
+}

@@ -1,0 +1,93 @@
+import { DataError } from '../../domain/DataError';
+import { MAX_STORED_VALUE_BYTES } from '../../domain/limits';
+import { ignoreError } from '../../domain/promises';
+import {
+  ACTIVE_GENERATION_KEY,
+  parseGeneration,
+  readActiveGeneration,
+  toStorageEntries,
+} from './storageFormat';
+
+// The value of a key that was not read or whose write failed. It equals no record.
+const UNKNOWN_VALUE = Symbol('unknown value');
+
+function serializeValue(value) {
+  const json = JSON.stringify(value);
+  if (new TextEncoder().encode(json).length > MAX_STORED_VALUE_BYTES) {
+    throw new DataError('valueTooLarge');
+  }
+  return json;
+}
+
+/** Keeps `data` in the key-value `storage`. Callers must not overlap calls. */
+export function createDatabase(storage) {
+  const storedValues = new Map();
+  let activeGeneration = null;
+  let highestGeneration = 0;
+
+  function allocateGeneration() {
+    highestGeneration += 1;
+    return highestGeneration;
+  }
+
+  function getChangedEntries(entries) {
+    return [...entries].filter(([key, value]) => storedValues.get(key) !== value);
+  }
+
+  async function removeKeys(keys) {
+    if (keys.length === 0) return;
+    keys.forEach((key) => storedValues.set(key, UNKNOWN_VALUE));
+    await storage.multiRemove(keys);
+    keys.forEach((key) => storedValues.delete(key));
+  }
+
+  async function writeGeneration(data, generation) {
+    const entries = toStorageEntries(data, generation);
+    const writes = getChangedEntries(entries).map(([key, value]) => ({
+      key,
+      value,
+      json: serializeValue(value),
+    }));
+    for (const { key, value, json } of writes) {
+      storedValues.set(key, UNKNOWN_VALUE);
+      await storage.setItem(key, json);
+      storedValues.set(key, value);
+    }
+    activeGeneration = generation;
+    // `data` is saved at this point. Obsolete keys that remain are removed by the next write.
+    await removeKeys([...storedValues.keys()].filter((key) => !entries.has(key))).catch(
+      ignoreError,
+    );
+  }
+
+  return {
+    /** Returns the stored data, or null if there is none. Writes nothing. */
+    async loadData() {
+      const allKeys = await storage.getAllKeys();
+      const keys = allKeys.filter((key) => key === ACTIVE_GENERATION_KEY || parseGeneration(key));
+      keys.forEach((key) => storedValues.set(key, UNKNOWN_VALUE));
+      highestGeneration = Math.max(0, ...keys.map(parseGeneration));
+      if (!keys.includes(ACTIVE_GENERATION_KEY)) return null;
+
+      const { data, generation } = await readActiveGeneration(storage);
+      activeGeneration = generation;
+      toStorageEntries(data, generation).forEach((value, key) => storedValues.set(key, value));
+      return data;
+    },
+
+    /** Writes the keys whose values changed. */
+    saveData: (data) => writeGeneration(data, activeGeneration ?? allocateGeneration()),
+
+    /** Writes a new generation and activates it last, so the replacement is atomic. */
+    replaceData: (data) => writeGeneration(data, allocateGeneration()),
+
+    async deleteData() {
+      await removeKeys([ACTIVE_GENERATION_KEY]);
+      activeGeneration = null;
+      await removeKeys([...storedValues.keys()]).catch(ignoreError);
+    },
+
+    /** Returns false while a failed write may have left something other than `data` in storage. */
+    isStored: (data) => getChangedEntries(toStorageEntries(data, activeGeneration)).length === 0,
+  };
+}
