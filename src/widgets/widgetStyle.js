@@ -8,10 +8,11 @@ export const widgetStyle = {
   tile: { size: 52, radius: radii.card },
   textVariants: {
     count: { weight: 'extraBold', size: 36 },
+    longCount: { weight: 'extraBold', size: 26 },
     message: { weight: 'bold', size: 15 },
     title: { weight: 'bold', size: 14 },
     caption: { weight: 'medium', size: 13 },
     captionStrong: { weight: 'bold', size: 13 },
-    date: { weight: 'bold', size: 12 },
+    status: { weight: 'bold', size: 12 },
   },
 };

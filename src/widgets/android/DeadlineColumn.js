@@ -13,7 +13,7 @@ export default function DeadlineColumn({ content, colors }) {
       {deadlines.map(({ title, label, colorName }, index) => (
         <FlexWidget key={index}>
           <WidgetText text={title} variant="title" color={colors.text} />
-          <WidgetText text={label} variant="date" color={colors[colorName]} />
+          <WidgetText text={label} variant="status" color={colors[colorName]} />
         </FlexWidget>
       ))}
     </WidgetLink>

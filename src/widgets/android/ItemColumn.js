@@ -5,8 +5,12 @@ import WidgetIcon from './WidgetIcon';
 import WidgetLink from './WidgetLink';
 import WidgetText from './WidgetText';
 
+// A longer count does not fit the narrowest widget at the full font size.
+const MAX_SHORT_COUNT_LENGTH = 3;
+
 export default function ItemColumn({ content, colors }) {
   const { appName, openCountText, openLabel, missingLabel, hasMissingItems, urls } = content;
+  const countVariant = openCountText.length > MAX_SHORT_COUNT_LENGTH ? 'longCount' : 'count';
   return (
     <FlexWidget style={styles.fullWidth}>
       <WidgetText text={appName} variant="captionStrong" color={colors.primary} />
@@ -15,14 +19,14 @@ export default function ItemColumn({ content, colors }) {
         label={`${openCountText} ${openLabel}`}
         style={styles.fullWidth}
       >
-        <WidgetText text={openCountText} variant="count" color={colors.text} />
+        <WidgetText text={openCountText} variant={countVariant} color={colors.text} />
         <WidgetText text={openLabel} variant="caption" color={colors.textMuted} />
       </WidgetLink>
       {hasMissingItems && (
         <WidgetLink url={urls.missingItems} label={missingLabel} style={styles.chipTarget}>
           <FlexWidget style={{ ...styles.chip, backgroundColor: colors.dangerFill }}>
-            <WidgetIcon name="alert" size={14} color={colors.danger} />
-            <WidgetText text={missingLabel} variant="captionStrong" color={colors.danger} />
+            <WidgetIcon name="alert" size={13} color={colors.danger} />
+            <WidgetText text={missingLabel} variant="status" color={colors.danger} />
           </FlexWidget>
         </WidgetLink>
       )}

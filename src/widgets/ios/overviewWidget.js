@@ -79,7 +79,7 @@ function OverviewLayout({ content, style }, environment) {
       <Link destination={content.urls.missingItems} modifiers={[padding({ top: spacing.sm })]}>
         <HStack spacing={spacing.xs} modifiers={modifiers}>
           <WidgetIcon name="exclamationmark.circle.fill" size={13} color={colors.danger} />
-          <WidgetText text={content.missingLabel} variant="captionStrong" color={colors.danger} />
+          <WidgetText text={content.missingLabel} variant="status" color={colors.danger} />
         </HStack>
       </Link>
     );
@@ -132,7 +132,7 @@ function OverviewLayout({ content, style }, environment) {
           {deadlines.map(({ title, label, colorName }, index) => (
             <Column key={index}>
               <WidgetText text={title} variant="title" color={colors.text} />
-              <WidgetText text={label} variant="date" color={colors[colorName]} />
+              <WidgetText text={label} variant="status" color={colors[colorName]} />
             </Column>
           ))}
         </Column>
