@@ -1,7 +1,8 @@
 import { foldText } from '../domain/text';
 import { LANGUAGES } from '../i18n/languages';
 
-const PUNCTUATION_PATTERN = /[\s.,:;!?*_/()[\]"'’-]+/g;
+const PUNCTUATION_PATTERN = /[\s.,:;!?*_/()[\]"'’-]+|\ufe0f/g;
+const MAX_WORD_LENGTH = 60;
 
 /** Returns the look-up key of `text`, which ignores case, diacritics and punctuation. */
 export function getWordKey(text) {
@@ -28,6 +29,7 @@ function buildWordMap(selectWordGroups) {
 export function createWordLookup(...selectWordGroups) {
   let wordMap;
   return (text) => {
+    if (text.length > MAX_WORD_LENGTH) return null;
     wordMap ??= buildWordMap(selectWordGroups);
     return wordMap.get(getWordKey(text)) ?? null;
   };
@@ -44,3 +46,39 @@ export const findUnitKind = createWordLookup(
   () => ({ measure: 'mm, cm, m, km, ft, ml, cl, l, v, a, ah, mah, w, wh, kw, mbar, gb, tb, x' }),
   ({ importWords }) => ({ piece: importWords.pieceUnits, measure: importWords.measureUnits }),
 );
+
+/** Returns the item field that a column name stands for, 'weightUnit', 'unused' or null. */
+export const findColumnMeaning = createWordLookup(
+  ({ columns }) => columns,
+  ({ importWords }) => importWords.columns,
+  ({ status }) => ({ status: `${status.packed}, ${status.missing}, ✓, ✔, ☑, ✅` }),
+);
+
+/** Returns 'open', 'packed', 'missing' or null. */
+export const findStatus = createWordLookup(
+  ({ status }) => status,
+  () => ({ open: '0, ☐, □, ▢, ◻, ⬜, 🔲', packed: '1, x, ✓, ✔, √, ☑, ☒, ✅', missing: '❌' }),
+  ({ importWords }) => importWords.statuses,
+);
+
+/**
+ * Returns 'category' for a usual category ("Kitchen"), 'noCategory' for a heading that names none
+ * ("Packing list", "Uncategorised"), 'total' for the label of a sum, or null.
+ */
+export const findLabelKind = createWordLookup(
+  ({ categories, exportFile }) => ({
+    noCategory: `${categories.uncategorized}, ${exportFile.missingTitle}`,
+  }),
+  ({ importWords }) => ({
+    noCategory: importWords.listTitles,
+    category: importWords.categories,
+    total: importWords.totals,
+  }),
+);
+
+const findSheetWord = createWordLookup(({ importWords }) => ({ sheet: importWords.sheetNames }));
+
+/** True for a name that a spreadsheet program gives, such as "Sheet2". */
+export function isDefaultSheetName(sheetName) {
+  return findSheetWord(sheetName.replace(/\d{1,4}$/, '')) !== null;
+}
