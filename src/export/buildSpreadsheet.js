@@ -1,6 +1,7 @@
 import { GRAMS_PER_KILOGRAM } from '../domain/weight';
 import { buildSheetNames } from './buildSheetNames';
 import { getGroupName } from './groups';
+import { loadSheetJs } from './loadSheetJs';
 
 // Widths are in characters. The padding leaves room for the filter button in the header.
 const COLUMN_PADDING = 4;
@@ -52,7 +53,7 @@ function buildSheet(items, columns) {
     columns.map(({ header }) => header),
     ...items.map((item) => columns.map(({ getValue }) => escapeCellValue(getValue(item)))),
   ];
-  const sheet = require('xlsx').utils.aoa_to_sheet(rows, { dense: true });
+  const sheet = loadSheetJs().utils.aoa_to_sheet(rows, { dense: true });
   sheet['!cols'] = columns.map((column, index) => ({ wch: getColumnWidth(rows, index) }));
   sheet['!autofilter'] = { ref: sheet['!ref'] };
   return sheet;
@@ -60,7 +61,7 @@ function buildSheet(items, columns) {
 
 /** Returns the bytes of an .xlsx file with one sheet per list, all with the same columns. */
 export function buildSpreadsheet({ exportedLists, t }) {
-  const { utils, write } = require('xlsx');
+  const { utils, write } = loadSheetJs();
   const itemsByList = exportedLists.map((list) => listItems(list, t));
   const columns = listColumns(itemsByList.flat(), t);
   const listNames = exportedLists.map(({ name }) => name);

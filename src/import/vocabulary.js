@@ -26,7 +26,7 @@ function buildWordMap(selectWordGroups) {
  * `selectWordGroups` maps a locale to `{ [meaning]: 'comma-separated words' }`, and the first
  * meaning of a word wins. The locale files are loaded on the first look-up.
  */
-export function createWordLookup(...selectWordGroups) {
+function createWordLookup(...selectWordGroups) {
   let wordMap;
   return (text) => {
     if (text.length > MAX_WORD_LENGTH) return null;

@@ -1,3 +1,4 @@
+import { loadSheetJs } from '../../export/loadSheetJs';
 import { createWarningEntry, getCategoryName } from '../entries';
 import { ImportError } from '../ImportError';
 import { assertColumnCount, assertRowCount } from '../sizeLimits';
@@ -12,7 +13,7 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 function parseWorkbook(bytes) {
   try {
     const options = { type: 'array', cellFormula: false, cellHTML: false };
-    return require('xlsx').read(repackWorkbook(bytes), options);
+    return loadSheetJs().read(repackWorkbook(bytes), options);
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError('damagedFile');
   }
@@ -29,7 +30,7 @@ function getCellText({ t: type, v: value = '', w: formattedText = String(value) 
 
 // Visits the stored cells and not the sheet's range, which can claim billions of empty cells.
 function listFilledCells(sheet) {
-  const { utils } = require('xlsx');
+  const { utils } = loadSheetJs();
   return Object.keys(sheet)
     .filter((key) => CELL_ADDRESS_PATTERN.test(key) && sheet[key].v !== undefined)
     .map((address) => {
