@@ -6,7 +6,7 @@ const { darkColors, fontFamilies, lightColors } = require('./src/theme/tokens');
 const { WIDGET_NAMES } = require('./src/widgets/widgetNames');
 
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
-const getLocalePath = (language) => path.join(LOCALES_DIRECTORY, language, 'widgets.json');
+const getLocalePath = (language) => path.join(LOCALES_DIRECTORY, `${language}.json`);
 
 // The shortest period that Android allows. It bounds how late a deadline changes state.
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;

@@ -6,3 +6,8 @@ export class BillingError extends Error {
     this.code = code;
   }
 }
+
+/** A cancelled or pending purchase is not a failure. */
+export function isBillingFailure(code) {
+  return ['unavailable', 'offline', 'refused'].includes(code);
+}

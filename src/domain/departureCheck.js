@@ -22,3 +22,11 @@ export const DEFAULT_DEPARTURE_STEPS = DEFAULT_STEP_IDS.map((id) => ({ id, title
 export function getCheckedStepIds({ checkedStepIds, checkDate }, today) {
   return checkDate === toCalendarDate(today) ? checkedStepIds : [];
 }
+
+export function isCheckFinished(departureCheck, today) {
+  const checkedStepIds = getCheckedStepIds(departureCheck, today);
+  return (
+    checkedStepIds.length > 0 &&
+    departureCheck.steps.every((step) => checkedStepIds.includes(step.id))
+  );
+}

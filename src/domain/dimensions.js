@@ -1,5 +1,7 @@
 import { parseDecimal, parseWholeNumber } from './numbers';
 
+export const DIMENSION_FIELDS = ['heightCm', 'widthCm', 'lengthCm'];
+
 const MIN_DIMENSION_CM = 100;
 const MAX_DIMENSION_CM = 2000;
 const MIN_MILLIMETER_VALUE = 1500;

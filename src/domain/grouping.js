@@ -49,3 +49,7 @@ export function filterGroups(groups, selectItems) {
     .map((group) => ({ ...group, items: selectItems(group.items) }))
     .filter((group) => group.items.length > 0);
 }
+
+export function getSectionKey(categoryId) {
+  return categoryId ?? 'uncategorized';
+}

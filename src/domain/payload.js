@@ -40,9 +40,12 @@ export function getLoadedLists({ lists, payload }, { preferredListId, today }) {
   return packingList ? [...inventoryLists, packingList] : inventoryLists;
 }
 
-/** Returns the weights with `loadedLists` on board, or null if a vehicle weight is unknown. */
+export function hasVehicleWeights({ maxWeightKg, readyWeightKg }) {
+  return maxWeightKg !== null && readyWeightKg !== null;
+}
+
+/** Returns the weights with `loadedLists` on board. Requires `hasVehicleWeights`. */
 export function estimatePayload({ vehicle, payload, itemsByListId }, loadedLists) {
-  if (!vehicle?.maxWeightKg || !vehicle.readyWeightKg) return null;
   const listWeights = loadedLists.map((list) => weighItems(getBaseItems(itemsByListId[list.id])));
   const { passengerGrams, waterGrams, gasGrams, extras } = payload;
   const supplyGrams = waterGrams + gasGrams + sumBy(extras, (extra) => extra.weightGrams);

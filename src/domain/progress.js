@@ -1,4 +1,6 @@
 import { sumBy } from './collections';
+import { groupByCategory } from './grouping';
+import { findItemIndex, getBaseItems } from './itemLookup';
 import { memoizeByReference } from './memoizeByReference';
 
 export const ITEM_STATUSES = ['open', 'packed', 'missing'];
@@ -30,4 +32,17 @@ export function countActiveItems({ lists, itemsByListId }, status) {
 export function getProgressPercent({ packed, total }) {
   if (total === 0) return 0;
   return packed === total ? 100 : Math.min(99, Math.round((packed * 100) / total));
+}
+
+// Keyed on the base items, so a status tap reuses the grouping.
+const getGroupCache = memoizeByReference((categories) =>
+  memoizeByReference((items) => groupByCategory(items, categories)),
+);
+
+/** Counts the statuses in one category, or of the uncategorized items without `categoryId`. */
+export function countCategoryStatuses(data, listId, categoryId) {
+  const items = data.itemsByListId[listId];
+  const groups = getGroupCache(data.categoriesByListId[listId])(getBaseItems(items));
+  const baseItems = groups.find((group) => group.category?.id === categoryId)?.items ?? [];
+  return countStatuses(baseItems.map((item) => items[findItemIndex(items, item.id)]));
 }

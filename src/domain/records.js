@@ -184,6 +184,7 @@ function hasConsistentIds({ lists, documents, serviceEntries, categoriesByListId
 export function parseData(data) {
   const schema = z.object({
     ...RECORD_SCHEMAS,
+    vehicle: vehicleSchema,
     categoriesByListId: z.record(id, z.array(categorySchema)),
     itemsByListId: z.record(id, z.array(itemSchema)),
   });

@@ -34,3 +34,22 @@ export function searchItems(items, query) {
   const words = query.normalize('NFC').split(WORD_SEPARATOR_PATTERN).filter(Boolean);
   return words.reduce(filterByWord, items);
 }
+
+const getSearchableItems = memoizeByReference(({ category, items }) =>
+  items.map(({ id, listId, name, note, storageLocation }) => ({
+    id,
+    listId,
+    name,
+    note,
+    storageLocation,
+    categoryName: category?.name,
+  })),
+);
+
+/** Narrows each of `groups` (`{ category, items }`) to its matches, and drops those without any. */
+export function searchGroups(groups, query) {
+  if (query === '') return groups;
+  return groups
+    .map((group) => ({ ...group, items: searchItems(getSearchableItems(group), query) }))
+    .filter((group) => group.items.length > 0);
+}

@@ -1,5 +1,6 @@
 import { groupByCategory } from './grouping';
 import { getActiveLists } from './lists';
+import { memoizeByReference } from './memoizeByReference';
 import { searchItems } from './search';
 import { getNameKey } from './text';
 
@@ -9,9 +10,8 @@ const MAX_SUGGESTIONS = 6;
 function getListDrafts(data, list) {
   const groups = groupByCategory(data.itemsByListId[list.id], data.categoriesByListId[list.id]);
   return groups.flatMap(({ category, items }) =>
-    items.map(({ name, quantity, storageLocation, weightGrams }) => ({
+    items.map(({ name, storageLocation, weightGrams }) => ({
       name,
-      quantity,
       storageLocation,
       weightGrams,
       categoryName: category?.name,
@@ -49,3 +49,9 @@ export function findSuggestions({ index, query, usedNameKeys }) {
   ]);
   return [...rankedMatches].slice(0, MAX_SUGGESTIONS).map(({ draft }) => draft);
 }
+
+const getItemNameKey = memoizeByReference((item) => getNameKey(item.name));
+
+export const getNameKeys = memoizeByReference(
+  (items) => new Set(items.map((item) => getItemNameKey(item))),
+);

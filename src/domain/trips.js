@@ -7,7 +7,8 @@ function getEndDate({ departureDate, returnDate }) {
 
 /** Returns whether `list` has a trip that lies ahead or is under way. */
 export function isTripCurrent(list, today) {
-  return !list.archived && list.departureDate !== null && getEndDate(list) >= toCalendarDate(today);
+  const hasTrip = !list.archived && list.type === 'packing' && list.departureDate !== null;
+  return hasTrip && getEndDate(list) >= toCalendarDate(today);
 }
 
 /** Returns the lists with a current trip, nearest departure first. */

@@ -37,6 +37,13 @@ function createFormatter(locale) {
     return formatCalendarDate(calendarDate, { year: 'numeric' });
   }
 
+  /** Returns `number / divisor` as the initial text of an input field; null gives an empty field. */
+  function formatInputNumber(number, { divisor = 1, minimumFractionDigits = 0 } = {}) {
+    return number === null
+      ? ''
+      : formatNumber(number / divisor, { useGrouping: false, minimumFractionDigits });
+  }
+
   return {
     formatNumber,
     formatDate,
@@ -47,12 +54,10 @@ function createFormatter(locale) {
       return isCurrentYear ? formatCalendarDate(calendarDate) : formatDate(calendarDate);
     },
 
-    /** Returns `number` as the initial text of an input field; null gives an empty field. */
-    formatInputNumber(number, minimumFractionDigits = 0) {
-      return number === null
-        ? ''
-        : formatNumber(number, { useGrouping: false, minimumFractionDigits });
-    },
+    formatInputNumber,
+    formatInputWeight: (grams) => formatInputNumber(grams, { divisor: GRAMS_PER_KILOGRAM }),
+    formatInputDistance: (kilometers, unit) =>
+      formatInputNumber(kilometers && convertFromKm(kilometers, unit)),
 
     formatPercent: (percent) => formatNumber(percent / 100, { style: 'percent' }),
 

@@ -43,9 +43,14 @@ function keepScreenAwake() {
 
 /** Calls `listener(url)` for the link that started the app, and for each later one. */
 function subscribeToLinks(listener) {
+  function handleUrl(url) {
+    Linking.clearInitialURL();
+    listener(url);
+  }
+
   const initialUrl = Linking.getLinkingURL();
-  if (initialUrl) listener(initialUrl);
-  return toUnsubscribe(Linking.addEventListener('url', ({ url }) => listener(url)));
+  if (initialUrl) handleUrl(initialUrl);
+  return toUnsubscribe(Linking.addEventListener('url', ({ url }) => handleUrl(url)));
 }
 
 export const deviceService = {

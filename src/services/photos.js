@@ -6,7 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { createCacheFile, deleteIfExists } from './fileSystem';
 
 const PHOTO_EDGE_PX = 1600;
-const THUMBNAIL_EDGE_PX = 200;
+const THUMBNAIL_EDGE_PX = 180;
 const JPEG_QUALITY = 0.8;
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 

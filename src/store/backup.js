@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { readBackup } from '../backup/readBackup';
 import { writeBackup } from '../backup/writeBackup';
+import { DataError } from '../domain/DataError';
 import { getPhotoFileNames, removeMissingPhotos } from '../domain/photoReferences';
 
 /** Writes a backup into `directory`, from `files.pickDirectory()`, and records its date. */
@@ -18,6 +19,8 @@ export async function createBackup(store, directory, onProgress) {
     await directory.writeFile(fileName, (writeBytes) =>
       writeBackup({ data, createdAt, readPhotoBase64: photos.readBase64, writeBytes, onProgress }),
     );
+  } catch (cause) {
+    throw new DataError('backupFailed', { cause });
   } finally {
     releasePhotos();
   }

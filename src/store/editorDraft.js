@@ -23,8 +23,9 @@ export async function recoverEditorDraft(store) {
   await storage.multiRemove([EDITOR_DRAFT_KEY]);
   const pendingFileName = await photos.recoverPendingPhoto().catch(ignoreError);
   const photoFileNames = [...draft.values.photoFileNames, pendingFileName].filter(Boolean);
-  const releasePhotos = store.retainPhotos(photoFileNames);
+  // They stay retained for this run. The next start collects those that were not saved.
+  store.retainPhotos(photoFileNames);
   store.setState({
-    editorDraft: { ...draft, values: { ...draft.values, photoFileNames }, releasePhotos },
+    editorDraft: { ...draft, values: { ...draft.values, photoFileNames } },
   });
 }

@@ -1,3 +1,4 @@
+import { BillingError } from '../domain/BillingError';
 import { FREE_ENTITLEMENT } from '../domain/premium';
 import { entitlementSchema } from '../domain/records';
 import { ignoreError, waitWithTimeout } from '../domain/promises';
@@ -39,13 +40,21 @@ export function loadOffers(store) {
   return waitWithTimeout(store.services.billing.getOffers(), CHECK_TIMEOUT_MS);
 }
 
-export async function purchasePremium(store, productId) {
-  await cacheEntitlement(store, await store.services.billing.purchase(productId));
+/** Resolves to 'active', 'inactive' or the code of a `BillingError`. There is no timeout. */
+async function requestEntitlement(store, sendRequest) {
+  try {
+    const entitlement = (await sendRequest()) ?? FREE_ENTITLEMENT;
+    await cacheEntitlement(store, entitlement);
+    return entitlement.isPremium ? 'active' : 'inactive';
+  } catch (error) {
+    return error instanceof BillingError ? error.code : 'refused';
+  }
 }
 
-/** Resolves to whether the store knows an active subscription. */
-export async function restorePremium(store) {
-  const entitlement = (await store.services.billing.restore()) ?? FREE_ENTITLEMENT;
-  await cacheEntitlement(store, entitlement);
-  return entitlement.isPremium;
+export function purchasePremium(store, productId) {
+  return requestEntitlement(store, () => store.services.billing.purchase(productId));
+}
+
+export function restorePremium(store) {
+  return requestEntitlement(store, () => store.services.billing.restore());
 }

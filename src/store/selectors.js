@@ -54,3 +54,10 @@ export function selectListGroups(state, listId) {
     locale: selectLocale(state),
   });
 }
+
+/** Returns the items of a list that match `predicate`, in screen order, each with its `category`. */
+export function selectItemsWithCategory(state, listId, predicate) {
+  return selectListGroups(state, listId).flatMap(({ category, items }) =>
+    items.filter(predicate).map((item) => ({ ...item, category })),
+  );
+}

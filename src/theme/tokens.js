@@ -65,7 +65,6 @@ export const darkColors = {
 export const photoViewerColors = {
   background: '#000000',
   control: 'rgba(0, 0, 0, 0.6)',
-  text: '#FFFFFF',
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };

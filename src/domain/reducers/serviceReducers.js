@@ -2,8 +2,6 @@ import { addCalendarMonths } from '../calendarDate';
 import { findById, removeById, upsertById } from '../collections';
 import { addDistances } from '../distance';
 
-const DEFAULT_INTERVAL_MONTHS = 12;
-
 function isNewerReading(entry, { odometerKm, odometerDate }) {
   return odometerKm === null || (entry.date >= odometerDate && entry.odometerKm > odometerKm);
 }
@@ -38,16 +36,16 @@ export function setNextService(data, nextService) {
 
 function planFollowingService(nextService, entry, distanceUnit) {
   const { intervalMonths, intervalKm } = nextService;
-  if (intervalMonths === null && intervalKm === null) return null;
+  if (intervalMonths === null) return null;
   const hasDistance = intervalKm !== null && entry.odometerKm !== null;
   return {
     ...nextService,
-    dueDate: addCalendarMonths(entry.date, intervalMonths ?? DEFAULT_INTERVAL_MONTHS),
+    dueDate: addCalendarMonths(entry.date, intervalMonths),
     dueOdometerKm: hasDistance ? addDistances(entry.odometerKm, intervalKm, distanceUnit) : null,
   };
 }
 
-/** Logs `entry` and counts the next service from it. Without any interval there is no next one. */
+/** Logs `entry` and counts the next service from it. Without an interval there is no next one. */
 export function completeService(data, { entry, distanceUnit }) {
   const nextService = planFollowingService(data.nextService, entry, distanceUnit);
   return { ...saveServiceEntry(data, entry), nextService };

@@ -17,9 +17,9 @@ export function createPhotoCollector({ getState, database, enqueueTask, photos }
 
   async function collectPhotos(fileNames) {
     fileNames.forEach((fileName) => candidates.add(fileName));
-    const { savedData } = getState();
-    // After a failed write the storage may refer to photos that the state in memory does not.
-    if (savedData.vehicle && !database.isStored(savedData)) return;
+    const { loadStatus, savedData } = getState();
+    // After a failed read or write the storage may refer to photos that the state does not.
+    if (loadStatus !== 'ready' || (savedData.vehicle && !database.isStored(savedData))) return;
     for (const fileName of candidates) {
       if (isReferenced(fileName) || isRetained(fileName)) continue;
       candidates.delete(fileName);

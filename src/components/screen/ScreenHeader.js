@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { Children } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme/tokens';
+import IconButton from '../IconButton';
+import Typography from '../Typography';
+
+/** `exit` is 'back' or 'close'; a tab has none. `actions` is one control or an array of them. */
+export default function ScreenHeader({ title, exit, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Equal sides center the title; the left one gives way to a long title.
+  const sideWidth = sizes.touchTarget * Math.max(1, Children.count(actions));
+  return (
+    <View style={styles.header}>
+      <View style={[styles.leftSide, { flexBasis: sideWidth }]}>
+        {exit === 'back' && (
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+        )}
+        {exit === 'close' && (
+          <IconButton
+            icon="close"
+            size={28}
+            label={t('common.close')}
+            onPress={navigation.goBack}
+          />
+        )}
+      </View>
+      <Typography
+        role="heading"
+        variant="title"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      <View style={[styles.rightSide, { minWidth: sideWidth }]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xs,
+  },
+  leftSide: { minWidth: sizes.touchTarget, flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  rightSide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,6 @@
+import { selectDistanceUnit } from '../store/selectors';
+import { useSelector } from './useAppStore';
+
+export function useDistanceUnit() {
+  return useSelector(selectDistanceUnit);
+}
