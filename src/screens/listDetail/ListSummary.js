@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Button from '../../components/Button';
+import Caption from '../../components/Caption';
+import Card from '../../components/Card';
+import ChipGroup from '../../components/ChipGroup';
+import TripConflictNotice from '../../components/deadlines/TripConflictNotice';
+import IconTile from '../../components/IconTile';
+import PackingBar from '../../components/progress/PackingBar';
+import Typography from '../../components/Typography';
+import { getBaseItems } from '../../domain/itemLookup';
+import { weighItems } from '../../domain/payload';
+import { countStatuses, ITEM_STATUSES } from '../../domain/progress';
+import { isTripCurrent } from '../../domain/trips';
+import { useFormatter, useSelector, useToday } from '../../hooks/useAppStore';
+import { describeDeparture, describeProgress, joinDetails } from '../../i18n/phrases';
+import { selectList } from '../../store/selectors';
+import { layout } from '../../theme/layout';
+
+function ProgressCard({ list, items }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const navigation = useNavigation();
+  const counts = countStatuses(items);
+  const { grams } = weighItems(getBaseItems(items));
+  return (
+    <Card style={layout.stack}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Typography variant="display">{describeProgress(counts, { t, formatter })}</Typography>
+          <Caption>
+            {joinDetails([
+              t('lists.packedOfTotal', counts),
+              grams > 0 && formatter.formatWeight(grams),
+            ])}
+          </Caption>
+          {isTripCurrent(list, today) && (
+            <Typography variant="captionStrong" color="success">
+              {describeDeparture(list, today, t)}
+            </Typography>
+          )}
+        </View>
+        {counts.packed < counts.total ? (
+          <Button
+            size="compact"
+            icon="bag-check"
+            label={t('list.pack')}
+            onPress={() => navigation.navigate('PackMode', { listId: list.id })}
+          />
+        ) : (
+          <IconTile icon="checkmark-done" tone="success" size={48} />
+        )}
+      </View>
+      <PackingBar counts={counts} />
+    </Card>
+  );
+}
+
+export default function ListSummary({ listId, showsOnlyFilters, status, onSelectStatus }) {
+  const { t } = useTranslation();
+  const list = useSelector((state) => selectList(state, listId));
+  const items = useSelector((state) => state.data.itemsByListId[listId]);
+  if (items.length === 0) return null;
+
+  const counts = countStatuses(items);
+  const options = [
+    { value: 'all', label: `${t('lists.filters.all')} ${counts.total}` },
+    ...ITEM_STATUSES.map((value) => ({ value, label: `${t(`status.${value}`)} ${counts[value]}` })),
+  ];
+  return (
+    <View style={layout.stack}>
+      {!showsOnlyFilters && <ProgressCard list={list} items={items} />}
+      {!showsOnlyFilters && <TripConflictNotice list={list} />}
+      <ChipGroup isScrollable options={options} value={status} onSelect={onSelectStatus} />
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AddButton from '../../components/AddButton';
+import TextBox from '../../components/form/TextBox';
+import Typography from '../../components/Typography';
+import { MAX_ITEM_NAME_LENGTH } from '../../domain/limits';
+import { splitQuantity } from '../../domain/quantityText';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
+import { useColors } from '../../theme/useColors';
+import QuickAddCategory from './QuickAddCategory';
+import QuickAddSuggestions from './QuickAddSuggestions';
+
+/** The typed text lives here, so a keystroke renders no item row. */
+export default function QuickAddBar({ listId, onItemAdded }) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { showError } = useOverlays();
+  const inputRef = useRef(null);
+  const [text, setText] = useState('');
+  const [category, setCategory] = useState(null);
+  const { name, quantity } = splitQuantity(text.trim());
+  const isTooLong = name.length > MAX_ITEM_NAME_LENGTH;
+
+  async function addDraft(draft) {
+    try {
+      store.actions.addItems({ listId, drafts: [draft] });
+    } catch (error) {
+      showError(error);
+      return;
+    }
+    setText('');
+    onItemAdded(store.getState().data.itemsByListId[listId].at(-1));
+    if (!(await store.flushWrites())) setText(text);
+  }
+
+  function addTypedItem() {
+    if (name !== '' && !isTooLong)
+      addDraft({ name, quantity, categoryName: category?.name, categoryIcon: category?.icon });
+  }
+
+  function openEditor() {
+    navigation.navigate('ItemEditor', { listId, categoryName: category?.name });
+  }
+
+  function changeCategory(nextCategory) {
+    setCategory(nextCategory);
+    inputRef.current?.focus();
+  }
+
+  // The bar's background continues under the home indicator.
+  const barStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    marginBottom: -insets.bottom,
+    paddingBottom: insets.bottom + spacing.md,
+  };
+
+  return (
+    <View style={[styles.bar, barStyle]}>
+      <QuickAddSuggestions
+        listId={listId}
+        query={name}
+        onSelect={(draft) => addDraft({ ...draft, quantity })}
+      />
+      {isTooLong && (
+        <Typography role="alert" variant="captionStrong" color="danger">
+          {t('form.tooLong', { max: MAX_ITEM_NAME_LENGTH })}
+        </Typography>
+      )}
+      <View style={layout.tightColumns}>
+        <View style={layout.fill}>
+          <TextBox
+            ref={inputRef}
+            aria-label={t('items.quickAdd')}
+            placeholder={t('items.quickAdd')}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={addTypedItem}
+            enterKeyHint="next"
+            keepsFocus
+            hasError={isTooLong}
+            style={styles.input}
+            trailing={
+              <QuickAddCategory listId={listId} category={category} onChange={changeCategory} />
+            }
+          />
+        </View>
+        <AddButton label={t('items.add')} onPress={name === '' ? openEditor : addTypedItem} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10, borderTopWidth: 1 },
+  input: { paddingRight: 0 },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Badge from '../../components/Badge';
+import Caption from '../../components/Caption';
+import Card from '../../components/Card';
+import IconTile from '../../components/IconTile';
+import PackingBar from '../../components/progress/PackingBar';
+import Typography from '../../components/Typography';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { isTripCurrent } from '../../domain/trips';
+import { useFormatter, useToday } from '../../hooks/useAppStore';
+import { describeDeparture, describeProgress, joinDetails } from '../../i18n/phrases';
+import { LIST_TYPE_TILES } from '../../theme/icons';
+import { layout } from '../../theme/layout';
+import { getStateStyle } from '../../theme/stateStyles';
+
+export default function ListCard({ list, counts, children, ...props }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const changeDate = toCalendarDate(new Date(list.updatedAt));
+  const changeText =
+    changeDate === toCalendarDate(today)
+      ? t('lists.changedToday')
+      : t('lists.changedOn', { date: formatter.formatShortDate(changeDate, today) });
+  const tripText = isTripCurrent(list, today) && describeDeparture(list, today, t);
+
+  return (
+    <Card style={layout.stack} {...props}>
+      <View style={layout.row}>
+        <IconTile {...LIST_TYPE_TILES[list.type]} />
+        <View style={layout.fill}>
+          <Typography variant="section">{list.name}</Typography>
+          <Caption>{joinDetails([t(`lists.types.${list.type}`), changeText])}</Caption>
+        </View>
+        <Typography variant={counts.total > 0 ? 'section' : 'label'}>
+          {describeProgress(counts, { t, formatter })}
+        </Typography>
+      </View>
+      <PackingBar counts={counts} />
+      {counts.total > 0 && (
+        <View style={layout.row}>
+          <Caption style={layout.fill}>
+            {joinDetails([t('lists.packedOfTotal', counts), tripText])}
+          </Caption>
+          {counts.missing > 0 && (
+            <Badge
+              label={t('lists.missingCount', { count: counts.missing })}
+              {...getStateStyle('missing')}
+            />
+          )}
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import Badge from '../../components/Badge';
+import Caption from '../../components/Caption';
+import ItemThumbnail from '../../components/items/ItemThumbnail';
+import Typography from '../../components/Typography';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { getCategoryIcon } from '../../theme/icons';
+import { spacing } from '../../theme/tokens';
+
+const MAX_SHORT_NAME_LENGTH = 16;
+
+function getNameVariant(name, isNarrow) {
+  if (name.length <= MAX_SHORT_NAME_LENGTH) return isNarrow ? 'display' : 'hero';
+  return isNarrow ? 'headline' : 'display';
+}
+
+function PackCardContent({ item }) {
+  const isNarrow = useIsNarrow();
+  const { height } = useWindowDimensions();
+  const thumbnailSize = Math.round(height * (item.photoFileName ? 0.22 : 0.15));
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <ItemThumbnail
+        item={item}
+        icon={getCategoryIcon(item.category)}
+        tone="success"
+        size={thumbnailSize}
+      />
+      <Caption variant="label" style={[styles.text, styles.category]}>
+        {item.category?.name}
+      </Caption>
+      <Typography
+        role="heading"
+        aria-live="polite"
+        variant={getNameVariant(item.name, isNarrow)}
+        style={styles.text}
+      >
+        {item.name}
+      </Typography>
+      {item.quantity > 1 && <Caption variant="display">{`× ${item.quantity}`}</Caption>}
+      {item.storageLocation !== '' && (
+        <Badge isLarge tone="info" icon="location" label={item.storageLocation} />
+      )}
+      <Caption variant="body" style={styles.text}>
+        {item.note}
+      </Caption>
+    </ScrollView>
+  );
+}
+
+export default memo(PackCardContent);
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  text: { width: '100%', textAlign: 'center' },
+  category: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+});
