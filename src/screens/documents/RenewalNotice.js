@@ -1,0 +1,23 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import Notice from '../../components/Notice';
+
+export default function RenewalNotice({ oldFileNames }) {
+  const { t } = useTranslation();
+  const { value: fileNames, onChange } = useController({ name: 'photoFileNames' }).field;
+  const newFileNames = fileNames.filter((fileName) => !oldFileNames.includes(fileName));
+  const replaceAction = {
+    label: t('documents.replacePhotos'),
+    onPress: () => onChange(newFileNames),
+  };
+  return (
+    <Notice
+      tone="info"
+      icon="information-circle"
+      title={t('documents.checkDateTitle')}
+      message={t('documents.checkDateMessage')}
+      actions={newFileNames.length < fileNames.length && [replaceAction]}
+    />
+  );
+}
