@@ -1,0 +1,12 @@
+import Row from '../../components/Row';
+import Typography from '../../components/Typography';
+import { useFormatter } from '../../hooks/useAppStore';
+
+export default function WeightRow({ grams, ...props }) {
+  const formatter = useFormatter();
+  return (
+    <Row {...props}>
+      <Typography variant="bodyStrong">{formatter.formatWeight(grams)}</Typography>
+    </Row>
+  );
+}
