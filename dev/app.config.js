@@ -1,0 +1,13 @@
+const { expo } = require('../app.json');
+
+const { name, slug, scheme, version, userInterfaceStyle, platforms, extra } = expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  extra,
+  platforms: [...platforms, 'web'],
+};
