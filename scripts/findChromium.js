@@ -1,0 +1,17 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+/** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
+function findChromium() {
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('No Chromium on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+module.exports = { findChromium };

@@ -1,0 +1,60 @@
+import { getTranslator } from '../../../src/i18n/i18n';
+import { resolveLanguage } from '../../../src/i18n/languages';
+
+/** Drives the preview by role and label. A string label matches exactly; `tapRow` matches a part. */
+export function createAppDriver(page, locale) {
+  const t = getTranslator(resolveLanguage([locale.slice(0, 2)]));
+  const getByRole = (role, name) => page.getByRole(role, { name, exact: true });
+  const tap = (name, role = 'button') => getByRole(role, name).first().click();
+
+  return {
+    t,
+    page,
+    getByRole,
+    tap,
+    tapRow: (name, role = 'button') => page.getByRole(role, { name }).first().click(),
+    openTab: (tabName) => tap(t(`tabs.${tabName}`), 'tab'),
+    fillField: (label, text) => getByRole('textbox', label).last().fill(text),
+    getVisibleText: (text) => page.getByText(text).filter({ visible: true }),
+    closeTopmost: () => tap(t('common.close')),
+    goBack: () => tap(t('common.back')),
+
+    async openApp(parameters) {
+      await page.goto(`/?${new URLSearchParams(parameters)}`);
+      await page.getByRole('heading').first().waitFor();
+    },
+
+    async pickDate(label, calendarDate) {
+      await page
+        .getByRole('button', { name: `${label}: ` })
+        .last()
+        .click();
+      await page.locator('input[type=date]').fill(calendarDate);
+      await tap(t('common.done'));
+    },
+
+    /** Presses `label` and answers the file chooser with `file`, a path or `{ name, mimeType, buffer }`. */
+    async chooseFile(label, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(label)]);
+      await chooser.setFiles(file);
+    },
+
+    async downloadFile(label) {
+      const [download] = await Promise.all([page.waitForEvent('download'), tap(label)]);
+      return download;
+    },
+
+    async swipeElement(locator, distanceX) {
+      await locator.hover();
+      const { x, y, width, height } = await locator.boundingBox();
+      await page.mouse.down();
+      await page.mouse.move(x + width / 2 + distanceX, y + height / 2, { steps: 12 });
+      await page.mouse.up();
+    },
+
+    async scrollDown() {
+      await page.mouse.move(160, 300);
+      await page.mouse.wheel(0, 3000);
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { getFixturePath, PHOTO_PATH } from '../support/fixturePaths';
+
+export async function visitImport({ t, ...app }) {
+  await app.openApp({ scenario: 'sample', billing: 'premium' });
+  await app.openTab('lists');
+  await app.tap(t('import.open'));
+  await app.captureState('import');
+  await app.chooseFile(t('import.chooseFile'), PHOTO_PATH);
+  await app.getByRole('heading', t('errors.title')).waitFor();
+  await app.captureState('import-error');
+  await app.closeTopmost();
+  await app.chooseFile(t('import.chooseFile'), getFixturePath('import/de_excel.csv'));
+  await app.captureState('import-preview');
+  await app.tapRow(t('import.warningCount', { count: 1 }));
+  await app.captureState('import-warnings');
+  await app.closeTopmost();
+  await app.tap(t('import.changeColumns'));
+  await app.captureState('import-columns');
+}
+
+export async function visitBackup({ t, ...app }) {
+  await app.openApp({ scenario: 'sample' });
+  await app.openTab('settings');
+  await app.tapRow(t('backup.create'));
+  await app.captureState('backup-dialog');
+  const download = await app.downloadFile(t('backup.chooseDirectory'));
+  await app.captureState('backup-written');
+  await app.chooseFile(t('backup.restore'), await download.path());
+  await app.captureState('restore');
+  await app.tap(t('backup.replace'));
+  await app.getVisibleText(t('backup.restored')).waitFor();
+}
+
+export async function visitRecovery({ page, ...app }) {
+  await app.openApp({ scenario: 'sample' });
+  await page.waitForFunction(() => localStorage.getItem('recovery.json'));
+  await page.evaluate(() => localStorage.setItem('activeGeneration', '{'));
+  await app.openApp({});
+  await app.captureState('recovery');
+}
