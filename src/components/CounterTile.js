@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '../hooks/useAppStore';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { spacing } from '../theme/tokens';
 import Card from './Card';
@@ -9,6 +10,7 @@ import Typography from './Typography';
 const MAX_FONT_SCALE = 1.3;
 
 export default function CounterTile({ count, label, icon, tone, onPress }) {
+  const formatter = useFormatter();
   const isNarrow = useIsNarrow();
   const hasSpaceForIcon = String(count).length <= (isNarrow ? 2 : 3);
   return (
@@ -20,7 +22,7 @@ export default function CounterTile({ count, label, icon, tone, onPress }) {
     >
       <View style={styles.countRow}>
         <Typography variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {count}
+          {formatter.formatNumber(count)}
         </Typography>
         {hasSpaceForIcon && <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} size={30} />}
       </View>

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import Button from './Button';
 import Vignette from './illustrations/Vignette';
+import LinkButton from './LinkButton';
 import Typography from './Typography';
 
 /** `illustration` names a `Vignette`, and `action` holds the props of a `Button`. */
-export default function EmptyState({ illustration, title, message, action }) {
+export default function EmptyState({ illustration, title, message, action, secondaryAction }) {
   return (
     <View style={styles.container}>
       <Vignette name={illustration} />
@@ -17,6 +18,7 @@ export default function EmptyState({ illustration, title, message, action }) {
         {message}
       </Typography>
       {action && <Button variant="tonal" size="compact" style={styles.action} {...action} />}
+      {secondaryAction && <LinkButton {...secondaryAction} />}
     </View>
   );
 }
@@ -29,5 +31,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   text: { width: '100%', maxWidth: 360 },
-  action: { marginTop: spacing.sm, maxWidth: '100%' },
+  action: { marginTop: spacing.sm, minWidth: 160, maxWidth: '100%' },
 });

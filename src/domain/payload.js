@@ -50,7 +50,9 @@ export function estimatePayload({ vehicle, payload, itemsByListId }, loadedLists
   const { passengerGrams, waterGrams, gasGrams, extras } = payload;
   const supplyGrams = waterGrams + gasGrams + sumBy(extras, (extra) => extra.weightGrams);
   const itemGrams = sumBy(listWeights, (weight) => weight.grams);
-  const loadGrams = passengerGrams + supplyGrams + itemGrams;
+  // Rounding up to whole kilograms errs on the safe side and makes the figures on screen add up.
+  const loadKg = Math.ceil((passengerGrams + supplyGrams + itemGrams) / GRAMS_PER_KILOGRAM);
+  const loadGrams = loadKg * GRAMS_PER_KILOGRAM;
   const vehicleGrams = vehicle.readyWeightKg * GRAMS_PER_KILOGRAM;
   const maxGrams = vehicle.maxWeightKg * GRAMS_PER_KILOGRAM;
   return {

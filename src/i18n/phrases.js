@@ -1,7 +1,6 @@
 import { countDaysUntil } from '../domain/calendarDate';
 import { getTimeSpan } from '../domain/deadlines';
 import { getProgressPercent } from '../domain/progress';
-import { GRAMS_PER_KILOGRAM } from '../domain/weight';
 
 /** Joins the non-empty `details` into one line. */
 export function joinDetails(details) {
@@ -34,10 +33,8 @@ export function describeProgress(counts, { t, formatter }) {
     : formatter.formatPercent(getProgressPercent(counts));
 }
 
-/** Rounds to whole kilograms toward the safe side: less left, more over. */
 export function describePayload({ remainingGrams }, { t, formatter }) {
-  const kilograms = Math.abs(Math.floor(remainingGrams / GRAMS_PER_KILOGRAM));
-  const weight = formatter.formatWeight(kilograms * GRAMS_PER_KILOGRAM);
+  const weight = formatter.formatWeight(Math.abs(remainingGrams));
   return remainingGrams < 0 ? t('payload.over', { weight }) : t('payload.left', { weight });
 }
 

@@ -33,7 +33,7 @@ export const layout = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   footer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

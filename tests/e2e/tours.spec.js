@@ -18,6 +18,7 @@ const TOURS = {
   ...dataTours,
 };
 const ANIMATION_MS = 600;
+const HIDE_RELOAD_INDICATOR = '.__expo_fast_refresh { display: none !important; }';
 
 for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(`${tourName} fits the screen, logs nothing and requests no other host`, async ({
@@ -33,7 +34,10 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
       if (!screenshotDirectory) return;
       await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_MS);
-      await page.screenshot({ path: `${screenshotDirectory}/${stateName}.png` });
+      await page.screenshot({
+        path: `${screenshotDirectory}/${stateName}.png`,
+        style: HIDE_RELOAD_INDICATOR,
+      });
     }
 
     await runTour({ ...app, captureState });

@@ -4,10 +4,11 @@ import { getTripConflicts } from '../../domain/trips';
 import { useFormatter, useToday } from '../../hooks/useAppStore';
 import { useDeadlines } from '../../hooks/useDeadlines';
 import { useTabNavigation } from '../../hooks/useTabNavigation';
+import { joinDetails } from '../../i18n/phrases';
 import Notice from '../Notice';
 
 /** Warns about each deadline that falls due before the trip of `list` ends. */
-export default function TripConflictNotice({ list }) {
+export default function TripConflictNotice({ list, showsListName }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
@@ -23,7 +24,7 @@ export default function TripConflictNotice({ list }) {
     <Notice
       tone="warning"
       title={t('trip.conflictTitle')}
-      message={`${list.name}: ${descriptions.join(', ')}`}
+      message={joinDetails([showsListName && list.name, ...descriptions])}
       onPress={() => openTab(isServiceOnly ? 'Service' : 'Documents', { filter: 'all' })}
     />
   );

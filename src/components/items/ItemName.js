@@ -9,7 +9,7 @@ export default function ItemName({ item: { name, quantity } }) {
   return (
     <>
       {name}
-      {quantity > 1 && <Text style={quantityStyle}>{` ×\u00a0${quantity}`}</Text>}
+      {quantity > 1 && <Text style={quantityStyle}>{`\u00a0×\u00a0${quantity}`}</Text>}
     </>
   );
 }

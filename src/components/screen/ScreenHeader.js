@@ -3,6 +3,7 @@ import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../theme/tokens';
 import IconButton from '../IconButton';
 import Typography from '../Typography';
@@ -11,11 +12,12 @@ import Typography from '../Typography';
 export default function ScreenHeader({ title, exit, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Equal sides center the title; the left one gives way to a long title.
+  const isNarrow = useIsNarrow();
+  // Equal sides center the title, unless the title needs the space.
   const sideWidth = sizes.touchTarget * Math.max(1, Children.count(actions));
   return (
     <View style={styles.header}>
-      <View style={[styles.leftSide, { flexBasis: sideWidth }]}>
+      <View style={{ width: isNarrow ? sizes.touchTarget : sideWidth }}>
         {exit === 'back' && (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
         )}
@@ -50,7 +52,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingHorizontal: spacing.xs,
   },
-  leftSide: { minWidth: sizes.touchTarget, flexShrink: 1000 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1, minWidth: 0 },
   rightSide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 });

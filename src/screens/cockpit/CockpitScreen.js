@@ -59,11 +59,11 @@ export default function CockpitScreen() {
             onPress={() => openTab('Documents', { filter: 'due' })}
           />
         </View>
+        {trips.map((list) => (
+          <TripConflictNotice key={list.id} list={list} showsListName={trips.length > 1} />
+        ))}
         <NextDeadlines />
         <ListInProgress data={data} />
-        {trips.map((list) => (
-          <TripConflictNotice key={list.id} list={list} />
-        ))}
         {isBackupDue(data, today) && (
           <Notice
             tone="neutral"

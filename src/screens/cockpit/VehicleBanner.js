@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Landscape from '../../components/illustrations/Landscape';
 import Typography from '../../components/Typography';
 import { getSceneryColors } from '../../theme/illustrationColors';
-import { spacing } from '../../theme/tokens';
+import { fontFamilies, spacing } from '../../theme/tokens';
 import { useIsDark } from '../../theme/useColors';
 
 const MAX_LANDSCAPE_HEIGHT = 132;
@@ -33,6 +33,6 @@ export default function VehicleBanner({ name, subtitle }) {
 const styles = StyleSheet.create({
   banner: { marginTop: spacing.xs, paddingTop: spacing.md, borderRadius: 20, overflow: 'hidden' },
   landscape: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  name: { marginLeft: spacing.lg, width: '76%' },
+  name: { marginLeft: spacing.lg, width: '70%', fontFamily: fontFamilies.extraBold },
   subtitle: { marginLeft: spacing.lg, width: '48%' },
 });

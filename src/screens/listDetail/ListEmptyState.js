@@ -30,6 +30,10 @@ export default function ListEmptyState({ listId, query, onShowAll }) {
         label: t('templates.addFrom'),
         onPress: () => navigation.navigate('AddTemplates', { listId }),
       }}
+      secondaryAction={{
+        label: t('import.intoList'),
+        onPress: () => navigation.navigate('Import', { listId }),
+      }}
     />
   );
 }

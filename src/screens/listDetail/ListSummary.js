@@ -13,16 +13,15 @@ import Typography from '../../components/Typography';
 import { getBaseItems } from '../../domain/itemLookup';
 import { weighItems } from '../../domain/payload';
 import { countStatuses, ITEM_STATUSES } from '../../domain/progress';
-import { isTripCurrent } from '../../domain/trips';
-import { useFormatter, useSelector, useToday } from '../../hooks/useAppStore';
-import { describeDeparture, describeProgress, joinDetails } from '../../i18n/phrases';
+import { useFormatter, useSelector } from '../../hooks/useAppStore';
+import { describeProgress, joinDetails } from '../../i18n/phrases';
 import { selectList } from '../../store/selectors';
 import { layout } from '../../theme/layout';
+import TripCountdown from '../lists/TripCountdown';
 
 function ProgressCard({ list, items }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const today = useToday();
   const navigation = useNavigation();
   const counts = countStatuses(items);
   const { grams } = weighItems(getBaseItems(items));
@@ -37,11 +36,7 @@ function ProgressCard({ list, items }) {
               grams > 0 && formatter.formatWeight(grams),
             ])}
           </Caption>
-          {isTripCurrent(list, today) && (
-            <Typography variant="captionStrong" color="success">
-              {describeDeparture(list, today, t)}
-            </Typography>
-          )}
+          <TripCountdown list={list} />
         </View>
         {counts.packed < counts.total ? (
           <Button

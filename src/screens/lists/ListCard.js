@@ -8,12 +8,12 @@ import IconTile from '../../components/IconTile';
 import PackingBar from '../../components/progress/PackingBar';
 import Typography from '../../components/Typography';
 import { toCalendarDate } from '../../domain/calendarDate';
-import { isTripCurrent } from '../../domain/trips';
 import { useFormatter, useToday } from '../../hooks/useAppStore';
-import { describeDeparture, describeProgress, joinDetails } from '../../i18n/phrases';
+import { describeProgress, joinDetails } from '../../i18n/phrases';
 import { LIST_TYPE_TILES } from '../../theme/icons';
 import { layout } from '../../theme/layout';
 import { getStateStyle } from '../../theme/stateStyles';
+import TripCountdown from './TripCountdown';
 
 export default function ListCard({ list, counts, children, ...props }) {
   const { t } = useTranslation();
@@ -24,7 +24,6 @@ export default function ListCard({ list, counts, children, ...props }) {
     changeDate === toCalendarDate(today)
       ? t('lists.changedToday')
       : t('lists.changedOn', { date: formatter.formatShortDate(changeDate, today) });
-  const tripText = isTripCurrent(list, today) && describeDeparture(list, today, t);
 
   return (
     <Card style={layout.stack} {...props}>
@@ -41,9 +40,10 @@ export default function ListCard({ list, counts, children, ...props }) {
       <PackingBar counts={counts} />
       {counts.total > 0 && (
         <View style={layout.row}>
-          <Caption style={layout.fill}>
-            {joinDetails([t('lists.packedOfTotal', counts), tripText])}
-          </Caption>
+          <View style={layout.fill}>
+            <Caption>{t('lists.packedOfTotal', counts)}</Caption>
+            <TripCountdown list={list} />
+          </View>
           {counts.missing > 0 && (
             <Badge
               label={t('lists.missingCount', { count: counts.missing })}

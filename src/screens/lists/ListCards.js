@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import AddButton from '../../components/AddButton';
 import EmptyState from '../../components/EmptyState';
-import LinkButton from '../../components/LinkButton';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import ScrollContent from '../../components/screen/ScrollContent';
@@ -42,15 +41,16 @@ export default function ListCards({ showsOnlyOpen }) {
           />
         )}
         {cards.length === 0 && !showsOnlyOpen && (
-          <>
-            <EmptyState
-              illustration="luggage"
-              title={t('lists.emptyTitle')}
-              message={t('lists.emptyMessage')}
-              action={{ icon: 'add', label: t('lists.createFirst'), onPress: createList }}
-            />
-            <LinkButton label={t('import.open')} onPress={() => navigation.navigate('Import')} />
-          </>
+          <EmptyState
+            illustration="luggage"
+            title={t('lists.emptyTitle')}
+            message={t('lists.emptyMessage')}
+            action={{ icon: 'add', label: t('lists.createFirst'), onPress: createList }}
+            secondaryAction={{
+              label: t('import.open'),
+              onPress: () => navigation.navigate('Import'),
+            }}
+          />
         )}
         {archivedCount > 0 && !showsOnlyOpen && (
           <RowGroup>

@@ -9,10 +9,11 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getCategoryIcon } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';
 
-const MAX_SHORT_NAME_LENGTH = 16;
+// A long word would break, and a long name would fill the card, at the largest size.
+const LONG_NAME_PATTERN = /\S{16}|.{40}/;
 
 function getNameVariant(name, isNarrow) {
-  if (name.length <= MAX_SHORT_NAME_LENGTH) return isNarrow ? 'display' : 'hero';
+  if (!LONG_NAME_PATTERN.test(name)) return isNarrow ? 'display' : 'hero';
   return isNarrow ? 'headline' : 'display';
 }
 

@@ -12,6 +12,7 @@ import { getSectionKey, mergeGroupsByName } from '../../domain/grouping';
 import { getActiveLists } from '../../domain/lists';
 import { searchGroups } from '../../domain/search';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTabNavigation } from '../../hooks/useTabNavigation';
 import { selectListGroups } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import OverdueNotices from './OverdueNotices';
@@ -36,6 +37,7 @@ const overview = (
 export default function TravelModeScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const openTab = useTabNavigation();
   const listRef = useRef(null);
   // Only statuses can change on this screen, and each row subscribes to its own.
   const [groups] = useState(() => selectGroups(store.getState()));
@@ -62,6 +64,7 @@ export default function TravelModeScreen({ navigation }) {
       illustration="luggage"
       title={t('travel.emptyTitle')}
       message={t('travel.emptyMessage')}
+      action={{ label: t('cockpit.showLists'), onPress: () => openTab('Lists', { filter: 'all' }) }}
     />
   );
 
