@@ -16,19 +16,20 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** Loads the translations of `language` if needed, and returns its i18next tag. */
 function loadLanguage(language) {
-  if (i18n.hasResourceBundle(language, 'translation')) return;
-  i18n.addResourceBundle(language, 'translation', LANGUAGES[language].loadTranslations());
+  const { tag = language, loadTranslations } = LANGUAGES[language];
+  if (!i18n.hasResourceBundle(tag, 'translation'))
+    i18n.addResourceBundle(tag, 'translation', loadTranslations());
+  return tag;
 }
 
 /** Sets the language of every `useTranslation` hook. */
 export function activateLanguage(language) {
-  loadLanguage(language);
-  i18n.changeLanguage(language);
+  i18n.changeLanguage(loadLanguage(language));
 }
 
 /** Returns the `t` function of `language`, for code outside React. */
 export function getTranslator(language) {
-  loadLanguage(language);
-  return i18n.getFixedT(language);
+  return i18n.getFixedT(loadLanguage(language));
 }

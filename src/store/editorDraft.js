@@ -4,12 +4,16 @@ const EDITOR_DRAFT_KEY = 'editorDraft';
 
 /**
  * Opens the camera or the photo library. Android may destroy the activity meanwhile, so `draft`
- * (`{ routeName, params, values }`) is stored until the picker returns.
+ * (`{ routeName, params, values }`) is stored until the picker returns. A photo that arrives after
+ * `signal` has aborted is deleted.
  */
-export async function pickPhotoWithDraft({ services }, source, draft) {
+export async function pickPhotoWithDraft({ services }, { source, draft, signal }) {
   await services.storage.setItem(EDITOR_DRAFT_KEY, JSON.stringify(draft));
   try {
-    return await services.photos.pickPhoto(source);
+    const result = await services.photos.pickPhoto(source);
+    if (!signal.aborted) return result;
+    if (result.fileName) await services.photos.deletePhoto(result.fileName);
+    return { status: 'cancelled' };
   } finally {
     await services.storage.multiRemove([EDITOR_DRAFT_KEY]).catch(ignoreError);
   }

@@ -17,12 +17,12 @@ export function usePhotoPicker() {
 
   const [pickPhoto, isPicking] = useTask(async (source) => {
     const draft = { routeName: route.name, params: route.params, values: getValues() };
-    const { status, fileName } = await pickPhotoWithDraft(store, source, draft);
+    const signal = getUnmountSignal();
+    const { status, fileName } = await pickPhotoWithDraft(store, { source, draft, signal });
     setIsDenied(status === 'denied');
     if (status !== 'picked') return;
-    if (getUnmountSignal().aborted) await store.services.photos.deletePhoto(fileName);
-    else
-      setValue('photoFileNames', [...getValues('photoFileNames'), fileName], { shouldDirty: true });
+
+    setValue('photoFileNames', [...getValues('photoFileNames'), fileName], { shouldDirty: true });
   });
 
   return { pickPhoto, isPicking, isDenied };

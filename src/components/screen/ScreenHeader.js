@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../theme/tokens';
 import IconButton from '../IconButton';
@@ -11,7 +11,7 @@ import Typography from '../Typography';
 /** `exit` is 'back' or 'close'; a tab has none. `actions` is one control or an array of them. */
 export default function ScreenHeader({ title, exit, actions }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isNarrow = useIsNarrow();
   // Equal sides center the title, unless the title needs the space.
   const sideWidth = sizes.touchTarget * Math.max(1, Children.count(actions));
@@ -19,15 +19,10 @@ export default function ScreenHeader({ title, exit, actions }) {
     <View style={styles.header}>
       <View style={{ width: isNarrow ? sizes.touchTarget : sideWidth }}>
         {exit === 'back' && (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={closeScreen} />
         )}
         {exit === 'close' && (
-          <IconButton
-            icon="close"
-            size={28}
-            label={t('common.close')}
-            onPress={navigation.goBack}
-          />
+          <IconButton icon="close" size={28} label={t('common.close')} onPress={closeScreen} />
         )}
       </View>
       <Typography

@@ -14,6 +14,7 @@ import ScrollContent from '../../components/screen/ScrollContent';
 import SelectableRow from '../../components/SelectableRow';
 import { getCheckedStepIds, isCheckFinished } from '../../domain/departureCheck';
 import { useAppStore, useSelector, useToday } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { layout } from '../../theme/layout';
 import { useDepartureSteps } from './useDepartureSteps';
 
@@ -21,6 +22,7 @@ const selectIsFinished = ({ data, today }) => isCheckFinished(data.departureChec
 
 export default function DepartureCheckScreen({ navigation }) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const store = useAppStore();
   const steps = useDepartureSteps();
   const departureCheck = useSelector((state) => state.data.departureCheck);
@@ -83,7 +85,7 @@ export default function DepartureCheckScreen({ navigation }) {
       <View style={layout.footer}>
         {isFinished ? (
           <>
-            <Button icon="navigate" label={t('pack.readyTitle')} onPress={navigation.goBack} />
+            <Button icon="navigate" label={t('pack.readyTitle')} onPress={closeScreen} />
             <Confetti />
           </>
         ) : (

@@ -10,7 +10,7 @@ import Typography from '../../components/Typography';
 import { MAX_ITEM_NAME_LENGTH } from '../../domain/limits';
 import { splitQuantity } from '../../domain/quantityText';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useOverlays } from '../../hooks/useOverlays';
+import { useTask } from '../../hooks/useTask';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -24,24 +24,19 @@ export default function QuickAddBar({ listId, onItemAdded }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { showError } = useOverlays();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
   const [category, setCategory] = useState(null);
   const { name, quantity } = splitQuantity(text.trim());
   const isTooLong = name.length > MAX_ITEM_NAME_LENGTH;
 
-  async function addDraft(draft) {
-    try {
-      store.actions.addItems({ listId, drafts: [draft] });
-    } catch (error) {
-      showError(error);
-      return;
-    }
+  const [addDraft] = useTask(async (draft) => {
+    store.actions.addItems({ listId, drafts: [draft] });
     setText('');
     onItemAdded(store.getState().data.itemsByListId[listId].at(-1));
-    if (!(await store.flushWrites())) setText(text);
-  }
+    // The write is not awaited, so the next item can follow at once.
+    store.flushWrites().then((isSaved) => isSaved || setText(text));
+  });
 
   function addTypedItem() {
     if (name !== '' && !isTooLong)

@@ -7,12 +7,14 @@ import Screen from '../../components/screen/Screen';
 import ScrollContent from '../../components/screen/ScrollContent';
 import { getArchivedLists } from '../../domain/lists';
 import { countStatuses } from '../../domain/progress';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFocusedData } from '../../hooks/useFocusedData';
 import ListCard from './ListCard';
 import { useListCommands } from './useListCommands';
 
-export default function ArchivedListsScreen({ navigation }) {
+export default function ArchivedListsScreen() {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { lists, itemsByListId } = useFocusedData();
   const { unarchiveList, deleteList } = useListCommands();
   const archivedLists = getArchivedLists(lists);
@@ -43,7 +45,7 @@ export default function ArchivedListsScreen({ navigation }) {
             illustration="luggage"
             title={t('lists.noArchivedTitle')}
             message={t('lists.noArchivedMessage')}
-            action={{ label: t('cockpit.showLists'), onPress: navigation.goBack }}
+            action={{ label: t('cockpit.showLists'), onPress: closeScreen }}
           />
         )}
       </ScrollContent>

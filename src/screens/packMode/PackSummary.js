@@ -13,6 +13,7 @@ import ScrollContent from '../../components/screen/ScrollContent';
 import { hasVehicleWeights } from '../../domain/payload';
 import { countStatuses } from '../../domain/progress';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useFocusedData } from '../../hooks/useFocusedData';
 import { selectItemsWithCategory } from '../../store/selectors';
 import { getCategoryIcon } from '../../theme/icons';
@@ -25,6 +26,7 @@ const MAX_MISSING_ROWS = 3;
 /** `runCounts` count this run's answers; the ring and the missing items cover the whole list. */
 export default function PackSummary({ listId, runCounts }) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const store = useAppStore();
   const navigation = useNavigation();
   const data = useFocusedData();
@@ -87,7 +89,7 @@ export default function PackSummary({ listId, runCounts }) {
         <Button
           variant={hasMissingItems ? 'text' : 'filled'}
           label={t('common.done')}
-          onPress={navigation.goBack}
+          onPress={closeScreen}
         />
       </View>
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/screen/Screen';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { selectItemsWithCategory } from '../../store/selectors';
 import ItemWeightForm from './ItemWeightForm';
 
@@ -14,8 +15,9 @@ function selectUnweighedItems(state, listIds) {
 }
 
 /** Asks for the missing weights of the lists `listIds`, one item after another. */
-export default function ItemWeightsScreen({ navigation, route }) {
+export default function ItemWeightsScreen({ route }) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const store = useAppStore();
   const [queue] = useState(() => selectUnweighedItems(store.getState(), route.params.listIds));
   const [index, setIndex] = useState(0);
@@ -34,7 +36,7 @@ export default function ItemWeightsScreen({ navigation, route }) {
           illustration="scale"
           title={t('payload.weightsDoneTitle')}
           message={t('payload.weightsDoneMessage')}
-          action={{ variant: 'filled', label: t('common.done'), onPress: navigation.goBack }}
+          action={{ variant: 'filled', label: t('common.done'), onPress: closeScreen }}
         />
       )}
     </Screen>
