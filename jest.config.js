@@ -17,6 +17,11 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro resolves this entry to the source; the prebuilt copy that Jest would take has no worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     testMatch: PLATFORM_DIRECTORIES.map((name) => `<rootDir>/tests/${name}/**/*.test.js`),
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
