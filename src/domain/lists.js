@@ -13,7 +13,7 @@ export function getArchivedLists(lists) {
 
 /** Orders active lists: nearest departure, then packing before inventory, then latest change. */
 export function sortByRelevance(lists, today) {
-  const latestFirst = sortBy(lists, (list) => list.updatedAt).reverse();
+  const latestFirst = sortBy(lists, (list) => -Date.parse(list.updatedAt));
   const packingFirst = sortBy(latestFirst, (list) => LIST_TYPES.indexOf(list.type));
   return [...new Set([...getCurrentTrips(lists, today), ...packingFirst])];
 }

@@ -1,5 +1,6 @@
 import { findById } from '../domain/collections';
-import { groupListItems } from '../domain/grouping';
+import { groupListItems, mergeGroupsByName } from '../domain/grouping';
+import { getActiveLists } from '../domain/lists';
 import { getReminderBlocker, hasPremium } from '../domain/premium';
 import { getFormatter } from '../i18n/formatter';
 import { getTranslator } from '../i18n/i18n';
@@ -59,5 +60,12 @@ export function selectListGroups(state, listId) {
 export function selectItemsWithCategory(state, listId, predicate) {
   return selectListGroups(state, listId).flatMap(({ category, items }) =>
     items.filter(predicate).map((item) => ({ ...item, category })),
+  );
+}
+
+/** Returns the items of every active list, grouped by category name. */
+export function selectTravelGroups(state) {
+  return mergeGroupsByName(
+    getActiveLists(state.data.lists).flatMap((list) => selectListGroups(state, list.id)),
   );
 }

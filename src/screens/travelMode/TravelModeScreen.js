@@ -8,22 +8,15 @@ import NoMatchState from '../../components/NoMatchState';
 import Screen from '../../components/screen/Screen';
 import SearchField from '../../components/SearchField';
 import SectionCardList from '../../components/SectionCardList';
-import { getSectionKey, mergeGroupsByName } from '../../domain/grouping';
-import { getActiveLists } from '../../domain/lists';
+import { getSectionKey } from '../../domain/grouping';
 import { searchGroups } from '../../domain/search';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTabNavigation } from '../../hooks/useTabNavigation';
-import { selectListGroups } from '../../store/selectors';
+import { selectTravelGroups } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import OverdueNotices from './OverdueNotices';
 import TravelItemRow from './TravelItemRow';
 import VehicleFacts from './VehicleFacts';
-
-function selectGroups(state) {
-  return mergeGroupsByName(
-    getActiveLists(state.data.lists).flatMap((list) => selectListGroups(state, list.id)),
-  );
-}
 
 const renderItem = ({ id, listId }) => <TravelItemRow listId={listId} itemId={id} />;
 
@@ -40,7 +33,7 @@ export default function TravelModeScreen({ navigation }) {
   const openTab = useTabNavigation();
   const listRef = useRef(null);
   // Only statuses can change on this screen, and each row subscribes to its own.
-  const [groups] = useState(() => selectGroups(store.getState()));
+  const [groups] = useState(() => selectTravelGroups(store.getState()));
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
   const isSearching = query !== '';
