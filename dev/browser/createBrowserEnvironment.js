@@ -12,9 +12,16 @@ const MENU_CSS = `
   }
 `;
 
+// On a phone a covered screen keeps its layout. With `display: none` its rows would measure zero.
+const COVERED_SCREEN_CSS = `
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+`;
+
+function createElement(tagName, properties) {
+  return Object.assign(document.createElement(tagName), properties);
+}
+
 function installMenu(items) {
-  const createElement = (tagName, properties) =>
-    Object.assign(document.createElement(tagName), properties);
   const menu = createElement('aside', { id: MENU_ID });
   menu.append(
     createElement('style', { textContent: MENU_CSS }),
@@ -36,6 +43,7 @@ export function createBrowserEnvironment() {
   url.searchParams.delete('scenario');
   url.searchParams.delete('language');
   window.history.replaceState(null, '', url);
+  document.head.append(createElement('style', { textContent: COVERED_SCREEN_CSS }));
   const services = createBrowserServices(billing);
   if (permissions === 'denied') {
     services.photos.isCameraAllowed = false;

@@ -58,7 +58,7 @@ const listSchema = z.object({
   returnDate: allowNull(calendarDate),
 });
 
-export const categorySchema = z.object({
+const categorySchema = z.object({
   id,
   listId: id,
   name: z.string(),

@@ -53,3 +53,8 @@ export function searchGroups(groups, query) {
     .map((group) => ({ ...group, items: searchItems(getSearchableItems(group), query) }))
     .filter((group) => group.items.length > 0);
 }
+
+/** Folds the text of `groups` in advance, so that the first keystroke is as fast as the others. */
+export function prepareSearch(groups) {
+  groups.forEach((group) => getSearchableItems(group).forEach((item) => getSearchText(item)));
+}

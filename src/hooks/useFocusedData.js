@@ -4,8 +4,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useAppStore } from './useAppStore';
 
 /**
- * Returns all of `data`, but renders on a change only while the screen is focused. Overview screens
- * stay mounted behind a list, and must not add to the cost of each tap there.
+ * Returns all of `data`, but renders on a change only while the screen is focused. A screen stays
+ * mounted behind the next one, and must not add to the cost of each tap there.
  */
 export function useFocusedData() {
   const store = useAppStore();

@@ -16,12 +16,18 @@ export default function TextBox({
   isLarge,
   keepsFocus,
   style,
+  onFocus,
   onBlur,
   ...props
 }) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, hasError });
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -36,7 +42,7 @@ export default function TextBox({
         cursorColor={colors.primary}
         maxFontSizeMultiplier={2}
         blurOnSubmit={!keepsFocus && !props.multiline}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={[
           styles.input,

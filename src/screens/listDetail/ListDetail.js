@@ -8,6 +8,7 @@ import SearchField from '../../components/SearchField';
 import SectionCardList from '../../components/SectionCardList';
 import { toggleValue } from '../../domain/collections';
 import { getSectionKey } from '../../domain/grouping';
+import { prepareSearch } from '../../domain/search';
 import { useSelector } from '../../hooks/useAppStore';
 import { selectList } from '../../store/selectors';
 import { getCategoryIcon } from '../../theme/icons';
@@ -31,7 +32,7 @@ export default function ListDetail({ listId }) {
   const [addedItemId, setAddedItemId] = useState(null);
   const isSearching = searchText !== null;
   const query = useDeferredValue(searchText ?? '');
-  const sections = useListSections({ listId, filter, query, collapsedKeys });
+  const { groups, sections } = useListSections({ listId, filter, query, collapsedKeys });
   const listRef = useRef(null);
 
   useEffect(() => listRef.current.scrollToItem(addedItemId), [addedItemId]);
@@ -97,6 +98,7 @@ export default function ListDetail({ listId }) {
             label={t('list.search')}
             value={searchText}
             onChangeText={setSearchText}
+            onFocus={() => prepareSearch(groups)}
           />
         </View>
       )}

@@ -10,12 +10,13 @@ import TripConflictNotice from '../../components/deadlines/TripConflictNotice';
 import IconTile from '../../components/IconTile';
 import PackingBar from '../../components/progress/PackingBar';
 import Typography from '../../components/Typography';
+import { findById } from '../../domain/collections';
 import { getBaseItems } from '../../domain/itemLookup';
 import { weighItems } from '../../domain/payload';
 import { countStatuses, ITEM_STATUSES } from '../../domain/progress';
-import { useFormatter, useSelector } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useAppStore';
+import { useFocusedData } from '../../hooks/useFocusedData';
 import { describeProgress, joinDetails } from '../../i18n/phrases';
-import { selectList } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import TripCountdown from '../lists/TripCountdown';
 
@@ -56,8 +57,9 @@ function ProgressCard({ list, items }) {
 
 export default function ListSummary({ listId, showsOnlyFilters, status, onSelectStatus }) {
   const { t } = useTranslation();
-  const list = useSelector((state) => selectList(state, listId));
-  const items = useSelector((state) => state.data.itemsByListId[listId]);
+  const { lists, itemsByListId } = useFocusedData();
+  const list = findById(lists, listId);
+  const items = itemsByListId[listId];
   if (items.length === 0) return null;
 
   const counts = countStatuses(items);

@@ -26,6 +26,8 @@ export default function QuickAddBar({ listId, onItemAdded }) {
   const navigation = useNavigation();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
+  // Suggestions mount on the first focus, so opening a list does not build their index.
+  const [wasFocused, setWasFocused] = useState(false);
   const [category, setCategory] = useState(null);
   const { name, quantity } = splitQuantity(text.trim());
   const isTooLong = name.length > MAX_ITEM_NAME_LENGTH;
@@ -35,7 +37,7 @@ export default function QuickAddBar({ listId, onItemAdded }) {
     setText('');
     onItemAdded(store.getState().data.itemsByListId[listId].at(-1));
     // The write is not awaited, so the next item can follow at once.
-    store.flushWrites().then((isSaved) => isSaved || setText(text));
+    store.flushWritesAfterFrame().then((isSaved) => isSaved || setText(text));
   });
 
   function addTypedItem() {
@@ -62,11 +64,13 @@ export default function QuickAddBar({ listId, onItemAdded }) {
 
   return (
     <View style={[styles.bar, barStyle]}>
-      <QuickAddSuggestions
-        listId={listId}
-        query={name}
-        onSelect={(draft) => addDraft({ ...draft, quantity })}
-      />
+      {wasFocused && (
+        <QuickAddSuggestions
+          listId={listId}
+          query={name}
+          onSelect={(draft) => addDraft({ ...draft, quantity })}
+        />
+      )}
       {isTooLong && (
         <Typography role="alert" variant="captionStrong" color="danger">
           {t('form.tooLong', { max: MAX_ITEM_NAME_LENGTH })}
@@ -80,6 +84,7 @@ export default function QuickAddBar({ listId, onItemAdded }) {
             placeholder={t('items.quickAdd')}
             value={text}
             onChangeText={setText}
+            onFocus={() => setWasFocused(true)}
             onSubmitEditing={addTypedItem}
             enterKeyHint="next"
             keepsFocus

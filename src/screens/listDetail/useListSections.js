@@ -15,8 +15,8 @@ function selectVisibleIds(items, { status, retainedIds }) {
 }
 
 /**
- * Returns the sections of a list. They keep their identity across status taps, so a tap renders
- * only the row that subscribes to the tapped item.
+ * Returns all `groups` of a list and the visible `sections`. Both keep their identity across status
+ * taps, so a tap renders only the row that subscribes to the tapped item.
  */
 export function useListSections({ listId, filter, query, collapsedKeys }) {
   const items = useSelector((state) => getBaseItems(state.data.itemsByListId[listId]));
@@ -32,7 +32,7 @@ export function useListSections({ listId, filter, query, collapsedKeys }) {
     [itemOrder, items, categories, locale],
   );
 
-  return useMemo(() => {
+  const sections = useMemo(() => {
     const visibleIdSet = new Set(visibleIds);
     const selectVisibleItems = (groupItems) =>
       visibleIds ? groupItems.filter((item) => visibleIdSet.has(item.id)) : groupItems;
@@ -42,4 +42,6 @@ export function useListSections({ listId, filter, query, collapsedKeys }) {
       return { key, category: group.category, isCollapsed, items: isCollapsed ? [] : group.items };
     });
   }, [groups, visibleIds, query, collapsedKeys]);
+
+  return { groups, sections };
 }

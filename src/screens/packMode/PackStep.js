@@ -4,18 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import PackingBar from '../../components/progress/PackingBar';
+import { sortBy } from '../../domain/collections';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import PackCardContent from './PackCardContent';
 import SwipeCard from './SwipeCard';
 
+const getParity = (index) => index % 2;
+
 export default function PackStep({ run: { queue, answers, counts, addAnswer, undoAnswer } }) {
   const { t } = useTranslation();
   const colors = useColors();
   const index = answers.length;
   const [exitingIndex, setExitingIndex] = useState(null);
-  // The answered card stays mounted on top of the next one while it slides away.
+  // The answered card slides away on top of the next one. The two cards take turns, by the parity
+  // of their index, so a step mounts nothing.
   const cardIndexes = exitingIndex === index - 1 ? [index, exitingIndex] : [index];
 
   function answerCard(answer) {
@@ -30,8 +34,8 @@ export default function PackStep({ run: { queue, answers, counts, addAnswer, und
         {index + 1 < queue.length && (
           <View style={[styles.nextCard, { backgroundColor: colors.border }]} />
         )}
-        {cardIndexes.map((cardIndex) => (
-          <SwipeCard key={cardIndex} answer={answers[cardIndex]} onSwipe={answerCard}>
+        {sortBy(cardIndexes, getParity).map((cardIndex) => (
+          <SwipeCard key={getParity(cardIndex)} answer={answers[cardIndex]} onSwipe={answerCard}>
             <PackCardContent item={queue[cardIndex]} />
           </SwipeCard>
         ))}

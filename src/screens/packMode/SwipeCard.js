@@ -26,8 +26,8 @@ export default function SwipeCard({ answer, onSwipe, children }) {
   const opacity = useSharedValue(1);
 
   useEffect(() => {
-    offsetX.set(withTiming(answer ? EXIT_DIRECTIONS[answer] * width : 0, EXIT_TIMING));
-    opacity.set(withTiming(answer ? 0 : 1, EXIT_TIMING));
+    offsetX.set(answer ? withTiming(EXIT_DIRECTIONS[answer] * width, EXIT_TIMING) : 0);
+    opacity.set(answer ? withTiming(0, EXIT_TIMING) : 1);
   }, [answer, width, offsetX, opacity]);
 
   const pan = Gesture.Pan()
@@ -69,5 +69,5 @@ export default function SwipeCard({ answer, onSwipe, children }) {
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radii.sheet, overflow: 'hidden' },
-  answered: { pointerEvents: 'none' },
+  answered: { zIndex: 1, pointerEvents: 'none' },
 });

@@ -19,7 +19,7 @@ export function usePackRun(listId) {
   /** A step whose write fails is taken back, like the status itself. */
   async function saveStep(item, status) {
     changeStatus(item, status);
-    if (!(await store.flushWrites()))
+    if (!(await store.flushWritesAfterFrame()))
       setAnswers((currentAnswers) => currentAnswers.slice(0, answers.length));
   }
 

@@ -9,7 +9,7 @@ import Screen from '../../components/screen/Screen';
 import SearchField from '../../components/SearchField';
 import SectionCardList from '../../components/SectionCardList';
 import { getSectionKey } from '../../domain/grouping';
-import { searchGroups } from '../../domain/search';
+import { prepareSearch, searchGroups } from '../../domain/search';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTabNavigation } from '../../hooks/useTabNavigation';
 import { selectTravelGroups } from '../../store/selectors';
@@ -69,6 +69,7 @@ export default function TravelModeScreen({ navigation }) {
           label={t('travel.search')}
           value={searchText}
           onChangeText={setSearchText}
+          onFocus={() => prepareSearch(groups)}
         />
       </View>
       <SectionCardList

@@ -1,5 +1,6 @@
 import { DataError } from '../../domain/DataError';
 import { MAX_STORED_VALUE_BYTES } from '../../domain/limits';
+import { memoizeByReference } from '../../domain/memoizeByReference';
 import { ignoreError } from '../../domain/promises';
 import {
   ACTIVE_GENERATION_KEY,
@@ -11,8 +12,13 @@ import {
 // The value of a key that was not read or whose write failed. It equals no record.
 const UNKNOWN_VALUE = Symbol('unknown value');
 
+// Only the record that a tap changed is serialized again, not the rest of its list.
+const stringifyRecord = memoizeByReference((record) => JSON.stringify(record));
+
 function serializeValue(value) {
-  const json = JSON.stringify(value);
+  const json = Array.isArray(value)
+    ? `[${value.map(stringifyRecord).join(',')}]`
+    : JSON.stringify(value);
   if (new TextEncoder().encode(json).length > MAX_STORED_VALUE_BYTES) {
     throw new DataError('valueTooLarge');
   }

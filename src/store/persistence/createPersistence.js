@@ -1,6 +1,6 @@
 import { DataError } from '../../domain/DataError';
 import { createEmptyData } from '../../domain/records';
-import { createTaskQueue, ignoreError } from '../../domain/promises';
+import { createTaskQueue, ignoreError, yieldToEventLoop } from '../../domain/promises';
 import { createDatabase } from './createDatabase';
 import { createPhotoCollector } from './createPhotoCollector';
 import { readRecoveryCopy, writeRecoveryCopy } from './recoveryCopy';
@@ -85,6 +85,14 @@ export function createPersistence({ getState, setState }, services) {
     await Promise.all([services.photos.deleteAllPhotos(), services.files.clearCache()]);
   }
 
+  /** Resolves to true once every change so far is saved, and to false if it was rolled back. */
+  async function writeChanges(delay) {
+    const { saveError } = getState();
+    await delay;
+    await enqueueTask(saveChanges);
+    return getState().saveError === saveError;
+  }
+
   return {
     loadData: () => enqueueTask(loadData),
     replaceData: (data) => enqueueTask(() => replaceData(data)),
@@ -93,11 +101,9 @@ export function createPersistence({ getState, setState }, services) {
     retainPhotos: photoCollector.retainPhotos,
     collectOrphanedPhotos: photoCollector.collectOrphanedPhotos,
 
-    /** Resolves to true once every change so far is saved, and to false if it was rolled back. */
-    async flushWrites() {
-      const { saveError } = getState();
-      await enqueueTask(saveChanges);
-      return getState().saveError === saveError;
-    },
+    flushWrites: () => writeChanges(),
+
+    /** Like `flushWrites`, but lets the current frame be drawn first. */
+    flushWritesAfterFrame: () => writeChanges(yieldToEventLoop()),
   };
 }

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
 import { DataError } from '../../domain/DataError';
-import { categorySchema, FORMAT_VERSION, RECORD_SCHEMAS } from '../../domain/records';
+import { FORMAT_VERSION, RECORD_SCHEMAS } from '../../domain/records';
 
 export const ACTIVE_GENERATION_KEY = 'activeGeneration';
 
-const categoriesSchema = z.array(categorySchema);
-
-// The full item schema would cost several times the JSON parse on every start.
-const itemsSchema = z.custom(
-  (items) => Array.isArray(items) && items.every((item) => typeof item?.name === 'string'),
+// The full item and category schemas would cost several times the JSON parse on every start.
+const listRecordsSchema = z.custom(
+  (records) =>
+    Array.isArray(records) && records.every((record) => typeof record?.name === 'string'),
 );
 
 /** Returns the generation in the prefix of `key`, or null for a key outside the generations. */
@@ -58,8 +57,8 @@ export async function readActiveGeneration(storage) {
   );
   const listIds = records.lists.map((list) => list.id);
   const [categoriesByListId, itemsByListId] = await Promise.all([
-    readValues(listIds, `${generation}:categories:`, () => categoriesSchema),
-    readValues(listIds, `${generation}:items:`, () => itemsSchema),
+    readValues(listIds, `${generation}:categories:`, () => listRecordsSchema),
+    readValues(listIds, `${generation}:items:`, () => listRecordsSchema),
   ]);
   return { generation, data: { ...records, categoriesByListId, itemsByListId } };
 }
