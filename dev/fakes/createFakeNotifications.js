@@ -14,7 +14,7 @@ export function createFakeNotifications() {
     tapReminder: (id) => taps.emit(reminders.get(id).url),
     getPermission: async () => notifications.permission,
     requestPermission: async () => notifications.permission,
-    getScheduledIds: async () => [...reminders.keys()],
+    getScheduledReminders: async () => [...reminders.values()],
 
     async cancelReminder(id) {
       reminders.delete(id);

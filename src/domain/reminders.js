@@ -1,3 +1,5 @@
+import { isEqual } from 'date-fns/isEqual';
+import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
@@ -44,4 +46,12 @@ export function buildReminderPlan({ deadlines, now, t, formatter }) {
     return getFutureReminders(deadline, now).map((reminder) => ({ ...reminder, ...content }));
   });
   return sortBy(reminders, ({ date }) => date.getTime()).slice(0, MAX_SCHEDULED_REMINDERS);
+}
+
+/** Returns whether `reminder` became due earlier today and still matches one of `deadlines`. */
+export function isAwaitingDelivery(reminder, { deadlines, now }) {
+  if (reminder.date > now || !isSameDay(reminder.date, now)) return false;
+  return deadlines
+    .flatMap(getReminders)
+    .some(({ id, date }) => id === reminder.id && isEqual(date, reminder.date));
 }

@@ -73,9 +73,12 @@ export function createNotificationService() {
       });
     },
 
-    async getScheduledIds() {
+    async getScheduledReminders() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
+      return requests.map(({ identifier, content }) => ({
+        id: identifier,
+        date: new Date(content.data?.dueAt),
+      }));
     },
 
     /** Replaces any scheduled reminder with the same `id`. */
@@ -83,7 +86,7 @@ export function createNotificationService() {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { url } },
+        content: { title, body, sound: true, data: { url, dueAt: date.toISOString() } },
         trigger: createTrigger(date),
       });
     },

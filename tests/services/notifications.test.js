@@ -35,7 +35,7 @@ test("schedules with the platform's exact trigger", async () => {
       title: REMINDER.title,
       body: REMINDER.body,
       sound: true,
-      data: { url: REMINDER.url },
+      data: { url: REMINDER.url, dueAt: DATE.toISOString() },
     },
     trigger: Platform.select({
       ios: { type: 'calendar', year: 2027, month: 1, day: 31, hour: 9, minute: 0, repeats: false },

@@ -33,6 +33,19 @@ test('schedules the soonest 60 of 65 reminders', async () => {
   expect(getScheduledDates(services).at(-1)).toEqual(getReminderTime(1200));
 });
 
+test('keeps a reminder that is due but has not been delivered yet', async () => {
+  const { services } = await startSeededStore({
+    billing: 'premium',
+    documents: [buildDocument({ expiresInDays: 1 })],
+  });
+
+  jest.setSystemTime(getReminderTime(1).getTime() + 60_000);
+  services.device.events.foreground.emit();
+  await waitForSubscribers();
+
+  expect(getScheduledDates(services)).toEqual([getReminderTime(1)]);
+});
+
 const title = fc.constantFrom('a', 'b', 'c');
 
 const eventArbitrary = fc.oneof(

@@ -1,8 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { findById } from '../../domain/collections';
 import { DataError } from '../../domain/DataError';
 import { getDeadlines } from '../../domain/deadlines';
-import { buildReminderPlan } from '../../domain/reminders';
+import { buildReminderPlan, isAwaitingDelivery } from '../../domain/reminders';
 import { refreshNotificationPermission } from '../notificationPermission';
 import { createTaskQueue, ignoreError } from '../../domain/promises';
 import {
@@ -31,17 +32,17 @@ function selectPlanInputs(state) {
   ];
 }
 
-function selectPlan(state) {
-  if (selectReminderBlocker(state)) return [];
+async function applyPlan(notifications, state) {
   const { t, formatter } = selectLocalization(state);
-  const deadlines = getDeadlines(state.savedData, t);
-  return buildReminderPlan({ deadlines, now: new Date(), t, formatter });
-}
+  const deadlines = selectReminderBlocker(state) ? [] : getDeadlines(state.savedData, t);
+  const now = new Date();
+  const plan = buildReminderPlan({ deadlines, now, t, formatter });
 
-async function applyPlan(notifications, plan) {
-  const plannedIds = new Set(plan.map((reminder) => reminder.id));
-  for (const id of await notifications.getScheduledIds()) {
-    if (!plannedIds.has(id)) await notifications.cancelReminder(id);
+  for (const reminder of await notifications.getScheduledReminders()) {
+    // Android may deliver late, and opening the app meanwhile must not cancel that reminder.
+    const isCurrent =
+      findById(plan, reminder.id) || isAwaitingDelivery(reminder, { deadlines, now });
+    if (!isCurrent) await notifications.cancelReminder(reminder.id);
   }
   // Android can list alarms that no longer exist, so every reminder is scheduled again.
   for (const reminder of plan) await notifications.scheduleReminder(reminder);
@@ -53,7 +54,7 @@ export function startReminderSync(store) {
   async function syncReminders() {
     if (!selectIsPlanKnown(store.getState())) return;
     try {
-      await applyPlan(store.services.notifications, selectPlan(store.getState()));
+      await applyPlan(store.services.notifications, store.getState());
     } catch (cause) {
       store.setState({ reminderError: new DataError('remindersFailed', { cause }) });
     }
