@@ -9,5 +9,7 @@ module.exports = {
   version,
   userInterfaceStyle,
   extra,
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   platforms: [...platforms, 'web'],
 };

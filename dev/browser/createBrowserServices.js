@@ -70,6 +70,8 @@ export function createBrowserServices(billingMode) {
       subscribeToBackButton: createBackButtonSubscriber(),
       subscribeToLinks: createEmitter().subscribe,
       setAppearance() {},
+      announceText() {},
+      setScreenReaderFocus() {},
       playTapHaptic() {},
       playSuccessHaptic() {},
       openSettings: async () => window.alert('On a phone, this opens the system settings.'),

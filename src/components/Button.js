@@ -41,7 +41,7 @@ export default function Button({
         styles.button,
         styles[size],
         { backgroundColor: colors[fill] },
-        border && { borderWidth: 1.5, borderColor: colors[border] },
+        { borderWidth: border ? 1.5 : 0, borderColor: colors[border] },
         disabled && styles.disabled,
         style,
       ]}

@@ -26,7 +26,7 @@ export default function CounterTile({ count, label, icon, tone, onPress }) {
         </Typography>
         {hasSpaceForIcon && <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} size={30} />}
       </View>
-      <Typography variant="captionStrong" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+      <Typography variant="counter" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Typography>
     </Card>

@@ -22,11 +22,7 @@ export default function Notice({
   const backgroundColor = useColors()[`${tone}Fill`];
   const Container = onPress ? Touchable : View;
   return (
-    <Container
-      aria-live="polite"
-      onPress={onPress}
-      style={[layout.row, styles.notice, { backgroundColor }]}
-    >
+    <Container onPress={onPress} style={[layout.row, styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={24} color={tone} />
       <View style={layout.fill}>
         {title && (

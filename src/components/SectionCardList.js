@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
@@ -84,6 +84,7 @@ export default function SectionCardList({
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={MAINTAIN_POSITION}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.xs,
@@ -95,7 +96,14 @@ export default function SectionCardList({
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  slice: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  // Android draws nothing inside a rounded, clipped view once a border width has been unset.
+  slice: {
+    borderTopWidth: 0,
+    borderBottomWidth: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
   firstSlice: {
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,

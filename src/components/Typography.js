@@ -11,6 +11,7 @@ export default function Typography({ variant = 'body', color = 'text', align, st
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      android_hyphenationFrequency="normal"
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,8 +1,14 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 export const OverlayContext = createContext(null);
 
 /** Returns the functions that open sheets, dialogs and toasts. See `createOverlays`. */
 export function useOverlays() {
   return useContext(OverlayContext);
+}
+
+/** Keeps `closeAll` from closing the open overlays while `isLocked`. */
+export function useOverlayLock(isLocked) {
+  const { lockOverlays } = useOverlays();
+  useEffect(() => (isLocked ? lockOverlays() : undefined), [isLocked, lockOverlays]);
 }

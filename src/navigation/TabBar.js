@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
@@ -6,6 +6,9 @@ import Typography from '../components/Typography';
 import { layout } from '../theme/layout';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
+
+// VoiceOver has no trait for the role 'tab'.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const colors = useColors();
@@ -24,7 +27,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={title}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name, { filter: 'all' })}

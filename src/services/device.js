@@ -65,7 +65,9 @@ export const deviceService = {
     toUnsubscribe(BackHandler.addEventListener('hardwareBackPress', listener)),
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
-  announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
+  announceText: (text) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+  setScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   playTapHaptic: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(ignoreError),
   playSuccessHaptic: () =>
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignoreError),

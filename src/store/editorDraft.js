@@ -2,24 +2,44 @@ import { ignoreError } from '../domain/promises';
 
 const EDITOR_DRAFT_KEY = 'editorDraft';
 
-/**
- * Opens the camera or the photo library. Android may destroy the activity meanwhile, so `draft`
- * (`{ routeName, params, values }`) is stored until the picker returns. A photo that arrives after
- * `signal` has aborted is deleted.
- */
-export async function pickPhotoWithDraft({ services }, { source, draft, signal }) {
-  await services.storage.setItem(EDITOR_DRAFT_KEY, JSON.stringify(draft));
+/** Stores `draft` (`{ routeName, params, values }`) while `task` takes the user out of the app. */
+async function runWithStoredDraft(storage, draft, task) {
+  await storage.setItem(EDITOR_DRAFT_KEY, JSON.stringify(draft));
   try {
-    const result = await services.photos.pickPhoto(source);
-    if (!signal.aborted) return result;
-    if (result.fileName) await services.photos.deletePhoto(result.fileName);
-    return { status: 'cancelled' };
+    return await task();
   } finally {
-    await services.storage.multiRemove([EDITOR_DRAFT_KEY]).catch(ignoreError);
+    await storage.multiRemove([EDITOR_DRAFT_KEY]).catch(ignoreError);
   }
 }
 
-/** Sets `editorDraft` if the previous run ended while the picker was open. */
+/**
+ * Opens the camera or the photo library, during which Android may destroy the activity. A photo
+ * that arrives after `signal` has aborted is deleted.
+ */
+export async function pickPhotoWithDraft(
+  { services: { storage, photos } },
+  { source, draft, signal },
+) {
+  const result = await runWithStoredDraft(storage, draft, () => photos.pickPhoto(source));
+  if (!signal.aborted) return result;
+  if (result.fileName) await photos.deletePhoto(result.fileName);
+  return { status: 'cancelled' };
+}
+
+/** Opens the system settings. iOS ends the app when the camera permission changes there. */
+export function openSettingsWithDraft({ services: { storage, device } }, draft) {
+  return runWithStoredDraft(storage, draft, async () => {
+    await device.openSettings();
+    await new Promise((resolve) => {
+      const unsubscribe = device.subscribeToForeground(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  });
+}
+
+/** Sets `editorDraft` if the previous run ended while a draft was stored. */
 export async function recoverEditorDraft(store) {
   const { storage, photos } = store.services;
   const draft = JSON.parse(await storage.getItem(EDITOR_DRAFT_KEY));

@@ -98,5 +98,7 @@ export const typography = {
   label: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.bold, fontSize: 13, lineHeight: 18 },
-  tab: { fontFamily: fontFamilies.bold, fontSize: 11.5, lineHeight: 16, letterSpacing: -0.1 },
+  // These two shrink to fit, which iOS gets wrong for text with a fixed line height.
+  counter: { fontFamily: fontFamilies.bold, fontSize: 13 },
+  tab: { fontFamily: fontFamilies.bold, fontSize: 11.5, letterSpacing: -0.1 },
 };

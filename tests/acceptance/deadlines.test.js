@@ -5,6 +5,7 @@ import { getScheduledDates } from '../support/createTestServices';
 import {
   emitEvent,
   getButton,
+  openTab,
   pickDate,
   pickOption,
   press,
@@ -48,7 +49,7 @@ test('check 7: a document that expired yesterday is expired and in the Travel mo
   });
   expect(screen.getByText('Expired')).toBeOnTheScreen();
 
-  await press('Cockpit', 'tab');
+  await openTab('Cockpit');
   await press('Travel mode');
 
   expect(screen.getByText('Gas check has expired')).toBeOnTheScreen();
@@ -64,7 +65,7 @@ test('check 10: offline with a cached entitlement, every tab works and reminders
   await restartApp(services);
 
   for (const name of ['Lists', 'Documents', 'Service', 'Settings']) {
-    await press(name, 'tab');
+    await openTab(name);
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   }
   expect(screen.getByText('Roadstow Premium')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ async function createList(app, lines) {
 test('a new user types a list, packs it, reloads and finds an item', async ({ app, page }) => {
   await createList(app, ITEM_LINES);
   await app.tap('Pack');
-  for (const _line of ITEM_LINES) await app.tap('Packed');
+  for (let index = 0; index < ITEM_LINES.length; index += 1) await app.tap('Packed');
   await expect(app.getByRole('heading', 'Ready to roll')).toBeVisible();
 
   await page.reload();

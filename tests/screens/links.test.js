@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../support/createTestServices';
-import { emitEvent, launchApp, press, renderApp, renderTab } from '../support/renderApp';
+import { emitEvent, getTab, launchApp, press, renderApp, renderTab } from '../support/renderApp';
 import {
   buildDocument,
   buildList,
@@ -38,7 +38,7 @@ test('a service reminder opens the Service tab', async () => {
 
   await emitEvent(() => notifications.tapReminder('service:30'));
 
-  expect(screen.getByRole('tab', { name: 'Service' })).toBeSelected();
+  expect(getTab('Service')).toBeSelected();
 });
 
 test.each([
@@ -61,7 +61,7 @@ test.each(['roadstow://documents/deleted', 'roadstow://unknown', 'nonsense'])(
 
     await emitEvent(() => device.events.link.emit(url));
 
-    expect(screen.getByRole('tab', { name: 'Cockpit' })).toBeSelected();
+    expect(getTab('Cockpit')).toBeSelected();
   },
 );
 

@@ -57,8 +57,8 @@ test('shows a new item although the filter would hide it', async () => {
 test('a catalog suggestion brings its category', async () => {
   await renderListDetail([]);
 
-  await fillField(FIELD_LABEL, 'colan');
-  await press('Add Colander');
+  await fillField(FIELD_LABEL, 'fry');
+  await press('Add Frying pan');
 
   expect(getButton('Kitchen, 0 of 1 packed')).toBeOnTheScreen();
 });
@@ -72,11 +72,11 @@ test("suggests from the user's other lists", async () => {
 });
 
 test('does not suggest what the list already holds', async () => {
-  await renderListDetail(['colander']);
+  await renderListDetail(['frying pan']);
 
-  await fillField(FIELD_LABEL, 'colan');
+  await fillField(FIELD_LABEL, 'fry');
 
-  expect(screen.queryByLabelText('Add Colander')).toBeNull();
+  expect(screen.queryByLabelText('Add Frying pan')).toBeNull();
 });
 
 test('refuses a name over 80 characters', async () => {

@@ -6,6 +6,7 @@ import {
   getButton,
   getStatusLabels,
   launchApp,
+  openTab,
   press,
   pressInOrder,
   renderApp,
@@ -71,7 +72,7 @@ test.each([
 
 test('does not offer data that the user deleted', async () => {
   const services = await renderWithRecoveryCopy();
-  await press('Settings', 'tab');
+  await openTab('Settings');
   await pressInOrder('Delete all data', 'Delete all data');
 
   await restartApp(services);

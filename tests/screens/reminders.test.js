@@ -6,6 +6,7 @@ import {
   emitEvent,
   getTexts,
   launchApp,
+  openTab,
   press,
   pressInOrder,
   renderTab,
@@ -18,7 +19,7 @@ async function renderWithoutPermission(seed) {
   const services = await createSeededServices(seed);
   services.notifications.permission = { granted: false, canAskAgain: false };
   await launchApp(services);
-  await press('Documents', 'tab');
+  await openTab('Documents');
   return services;
 }
 
@@ -42,7 +43,7 @@ test('a new document starts with the default leads from Settings', async () => {
   await press('60 days', 'checkbox');
   await press('Done');
 
-  await press('Documents', 'tab');
+  await openTab('Documents');
   await press('New document');
 
   expect(screen.getByRole('checkbox', { name: '60 days' })).toBeChecked();

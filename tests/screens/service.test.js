@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   fillField,
   getButton,
+  openTab,
   pickDate,
   press,
   pressInOrder,
@@ -22,10 +23,10 @@ async function updateOdometer(text) {
 }
 
 async function chooseDistanceUnit(unitName) {
-  await press('Settings', 'tab');
+  await openTab('Settings');
   await press(/Distance/);
   await press(unitName, 'radio');
-  await press('Service', 'tab');
+  await openTab('Service');
 }
 
 test('adds an entry with numbers as people type them', async () => {

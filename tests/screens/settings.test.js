@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { darkColors } from '../../src/theme/tokens';
-import { emitEvent, fillField, getTexts, launchApp, press, renderTab } from '../support/renderApp';
+import {
+  emitEvent,
+  fillField,
+  getTab,
+  getTexts,
+  launchApp,
+  openTab,
+  press,
+  renderTab,
+} from '../support/renderApp';
 import { buildDocument, createSeededServices } from '../support/seedData';
 
 test('a new language applies at once to screens, reminders and widgets', async () => {
@@ -13,7 +22,7 @@ test('a new language applies at once to screens, reminders and widgets', async (
   await press(/Language/);
   await press('Deutsch', 'radio');
 
-  expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+  expect(getTab('Einstellungen')).toBeOnTheScreen();
   expect(notifications.reminders.get('insurance:0').body).toBe('Läuft am 20. Aug. 2027 ab');
   expect(widgets.snapshots.at(-1).language).toBe('de');
 });
@@ -34,7 +43,7 @@ test('renames the vehicle', async () => {
   await press(/Sunny/);
   await fillField('Name', 'Dolly');
   await press('Save');
-  await press('Cockpit', 'tab');
+  await openTab('Cockpit');
 
   expect(screen.getByRole('heading', { name: 'Dolly' })).toBeOnTheScreen();
 });
@@ -50,7 +59,7 @@ test('shows no date where the store reports none', async () => {
   services.billing.reportsRenewalDate = false;
   await launchApp(services);
 
-  await press('Settings', 'tab');
+  await openTab('Settings');
 
   expect(getTexts(/^Active/)).toEqual(['Active']);
 });

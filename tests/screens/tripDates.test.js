@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getDateFromToday } from '../support/clock';
 import {
   getButton,
+  openTab,
   pickDate,
   press,
   pressInOrder,
@@ -25,7 +26,7 @@ test('counts down to the departure', async () => {
 
   await pickDate(services, 'Departure', getDateFromToday(3));
   await pressInOrder('Save', 'Back');
-  await press('Cockpit', 'tab');
+  await openTab('Cockpit');
 
   expect(screen.getByText('Departure in 3 days')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { AppRegistry, Platform } from 'react-native';
 
 import { recoveryFileService } from '../../src/services/recoveryFile';
 import { NOW } from '../support/clock';
-import { advanceTime, getButton, press, typeAndSubmit } from '../support/renderApp';
+import { advanceTime, getButton, openTab, press, typeAndSubmit } from '../support/renderApp';
 import { buildDocument, createSeededServices } from '../support/seedData';
 import { scheduleNativeNotification } from './nativeNotificationModules';
 
@@ -55,7 +55,7 @@ test('keeps the vehicle across a restart on the device services', async () => {
 test('reports the store as unavailable without the billing module', async () => {
   await completeOnboarding();
 
-  await press('Settings', 'tab');
+  await openTab('Settings');
   await press(/Free version/);
 
   expect(getButton('Load prices again')).toBeOnTheScreen();

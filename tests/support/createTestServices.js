@@ -35,6 +35,7 @@ function createFakeDevice(locale) {
     subscribeToLinks: events.link.subscribe,
     setAppearance: jest.fn(),
     announceText: jest.fn(),
+    setScreenReaderFocus() {},
     playTapHaptic: jest.fn(),
     playSuccessHaptic: jest.fn(),
     openSettings: jest.fn(),

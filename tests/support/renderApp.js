@@ -5,6 +5,8 @@ import App from '../../App';
 import { installFakeClock, SETTLE_MS } from './clock';
 import { buildList, createSeededServices } from './seedData';
 
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 installFakeClock();
 
 const user = userEvent.setup();
@@ -40,7 +42,7 @@ export async function renderApp(seed) {
 
 export async function renderTab(tabName, seed) {
   const services = await renderApp(seed);
-  await press(tabName, 'tab');
+  await openTab(tabName);
   return services;
 }
 
@@ -114,4 +116,12 @@ export function getStatusLabels() {
 /** Returns the plain texts that match `pattern`, in screen order. */
 export function getTexts(pattern) {
   return screen.queryAllByText(pattern).map((text) => text.props.children);
+}
+
+export function getTab(name) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
+
+export function openTab(name) {
+  return press(name, TAB_ROLE);
 }

@@ -42,7 +42,7 @@ export default function DeadlineCard({
           </Typography>
           <Caption>{footnote}</Caption>
         </View>
-        {children}
+        <View style={styles.actions}>{children}</View>
       </View>
     </RowGroup>
   );
@@ -51,5 +51,6 @@ export default function DeadlineCard({
 const styles = StyleSheet.create({
   row: { paddingTop: CARD_PADDING },
   footer: { paddingHorizontal: CARD_PADDING, columnGap: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.xl },
   timeLeft: { flexGrow: 1, flexBasis: 120, paddingVertical: 10 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../theme/layout';
 import Caption from '../Caption';
 import LinkButton from '../LinkButton';
@@ -7,6 +8,7 @@ import Typography from '../Typography';
 
 /** The label above a control and the error or hint under it. `action` is `{ label, onPress }`. */
 export default function Field({ label, action, error, hint, children }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <View style={layout.splitRow}>
@@ -17,7 +19,7 @@ export default function Field({ label, action, error, hint, children }) {
       </View>
       {children}
       {error ? (
-        <Typography role="alert" aria-live="polite" variant="captionStrong" color="danger">
+        <Typography role="alert" variant="captionStrong" color="danger">
           {error}
         </Typography>
       ) : (

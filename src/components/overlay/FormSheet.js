@@ -2,6 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardConfirmation } from '../../forms/useDiscardConfirmation';
+import { useOverlayLock } from '../../hooks/useOverlays';
 import Button from '../Button';
 import Sheet from './Sheet';
 
@@ -10,6 +11,7 @@ export default function FormSheet({ title, editor, secondaryAction, onClose, chi
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const { isDirty } = editor.form.formState;
+  useOverlayLock(isDirty);
 
   async function dismissSheet() {
     if (!isDirty || (await confirmDiscard())) onClose();

@@ -13,13 +13,14 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useOverlayLock } from '../../hooks/useOverlays';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import IconButton from '../IconButton';
 import ScrollContent from '../screen/ScrollContent';
-import Typography from '../Typography';
 import Backdrop from './Backdrop';
+import OverlayTitle from './OverlayTitle';
 
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
@@ -32,6 +33,7 @@ export default function Sheet({ title, footer, isLocked = false, onClose, childr
   const offsetY = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
+  useOverlayLock(isLocked);
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   const dismissSheet = () => {
@@ -42,9 +44,10 @@ export default function Sheet({ title, footer, isLocked = false, onClose, childr
     .enabled(!isLocked)
     .activeOffsetY(spacing.sm)
     .onChange(({ translationY }) => offsetY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(dismissSheet);
-      else offsetY.set(withTiming(0));
+    .onEnd(({ translationY }, isCompleted) => {
+      // It slides back in any case, because a sheet with unsaved input may stay open.
+      offsetY.set(withTiming(0));
+      if (isCompleted && translationY > DISMISS_DISTANCE) scheduleOnRN(dismissSheet);
     });
 
   return (
@@ -73,9 +76,9 @@ export default function Sheet({ title, footer, isLocked = false, onClose, childr
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
               <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />
-              <Typography role="heading" variant="headline" numberOfLines={3} style={layout.fill}>
+              <OverlayTitle variant="headline" numberOfLines={3} style={layout.fill}>
                 {title}
-              </Typography>
+              </OverlayTitle>
               <IconButton
                 icon="close"
                 size={26}

@@ -39,7 +39,7 @@ export default function TextPromptSheet({
       <TextField
         name="value"
         autoFocus
-        selectTextOnFocus
+
         onSubmitEditing={editor.submitForm}
         {...fieldProps}
       />

@@ -10,6 +10,7 @@ import MenuSheet from './MenuSheet';
 export function createOverlays() {
   const store = createStore(() => ({ overlays: [], toast: null }));
   let lastId = 0;
+  let lockCount = 0;
 
   function createId() {
     lastId += 1;
@@ -59,10 +60,17 @@ export function createOverlays() {
       await action?.onPress();
     },
 
-    /** Leaves an overlay with the prop `isLocked` open, because its work cannot be cancelled. */
+    /** Protects unsaved input or running work from `closeAll`. Returns the unlock function. */
+    lockOverlays() {
+      lockCount += 1;
+      return () => {
+        lockCount -= 1;
+      };
+    },
+
     closeAll() {
       const { overlays, toast } = store.getState();
-      overlays.filter(({ props }) => !props.isLocked).forEach((overlay) => overlay.close());
+      if (lockCount === 0) overlays.forEach((overlay) => overlay.close());
       toast?.close(false);
     },
   };

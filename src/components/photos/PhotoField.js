@@ -10,7 +10,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
-import Notice from '../Notice';
+import StatusMessage from '../StatusMessage';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 import Photo from './Photo';
@@ -61,7 +61,7 @@ export default function PhotoField({ maxCount }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { openOverlay } = useOverlays();
-  const { pickPhoto, isPicking, isDenied } = usePhotoPicker();
+  const { pickPhoto, openSettings, isPicking, isDenied } = usePhotoPicker();
   const { value: fileNames, onChange } = useController({ name: 'photoFileNames' }).field;
 
   useEffect(() => store.retainPhotos(fileNames), [store, fileNames]);
@@ -82,13 +82,11 @@ export default function PhotoField({ maxCount }) {
         </View>
       )}
       {isDenied && (
-        <Notice
+        <StatusMessage
           tone="warning"
           title={t('photos.deniedTitle')}
           message={t('photos.deniedMessage')}
-          actions={[
-            { label: t('common.openSettings'), onPress: store.services.device.openSettings },
-          ]}
+          actions={[{ label: t('common.openSettings'), onPress: openSettings }]}
         />
       )}
       {fileNames.length < maxCount && (

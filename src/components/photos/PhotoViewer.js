@@ -21,7 +21,7 @@ export default function PhotoViewer({ fileNames, initialIndex = 0, onClose }) {
   return (
     <IsDarkContext value>
       <StatusBar style="light" />
-      <View style={styles.viewer}>
+      <View onAccessibilityEscape={() => onClose()} style={styles.viewer}>
         <ZoomablePhoto key={fileNames[index]} fileName={fileNames[index]} label={label} />
         <View style={[styles.controls, { top: insets.top + spacing.sm, left: spacing.md }]}>
           <IconButton icon="close" size={28} label={t('common.close')} onPress={onClose} />

@@ -7,8 +7,10 @@ import { useColors } from '../../theme/useColors';
 function Segment({ percent, color }) {
   const colors = useColors();
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
-  const gapStyle = percent > 1 &&
-    percent < 100 && { borderRightWidth: 2, borderColor: colors.surface };
+  const gapStyle = {
+    borderRightWidth: percent > 1 && percent < 100 ? 2 : 0,
+    borderColor: colors.surface,
+  };
   return <Animated.View style={[{ backgroundColor: colors[color] }, gapStyle, widthStyle]} />;
 }
 

@@ -28,7 +28,7 @@ function TaskSheet({ title, task, onClose }) {
 export function useTaskSheet() {
   const { openOverlay } = useOverlays();
   return async function runWithProgress(title, task) {
-    const { value, error } = await openOverlay(TaskSheet, { title, task, isLocked: true });
+    const { value, error } = await openOverlay(TaskSheet, { title, task });
     if (error) throw error;
     return value;
   };

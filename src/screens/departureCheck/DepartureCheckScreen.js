@@ -13,6 +13,7 @@ import Screen from '../../components/screen/Screen';
 import ScrollContent from '../../components/screen/ScrollContent';
 import SelectableRow from '../../components/SelectableRow';
 import { getCheckedStepIds, isCheckFinished } from '../../domain/departureCheck';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore, useSelector, useToday } from '../../hooks/useAppStore';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { layout } from '../../theme/layout';
@@ -33,6 +34,8 @@ export default function DepartureCheckScreen({ navigation }) {
     if (selectIsFinished(store.getState())) store.actions.clearDepartureCheck();
   }, [store]);
 
+  useAnnouncement(isFinished && t('pack.readyTitle'));
+
   function toggleStep(stepId) {
     store.actions.toggleDepartureStep({ stepId });
     if (selectIsFinished(store.getState())) store.services.device.playSuccessHaptic();
@@ -47,12 +50,14 @@ export default function DepartureCheckScreen({ navigation }) {
   if (steps.length === 0) {
     return (
       <Screen title={t('departure.title')} exit="back">
-        <EmptyState
-          illustration="checkmark"
-          title={t('departure.emptyTitle')}
-          message={t('departure.emptyMessage')}
-          action={editAction}
-        />
+        <ScrollContent>
+          <EmptyState
+            illustration="checkmark"
+            title={t('departure.emptyTitle')}
+            message={t('departure.emptyMessage')}
+            action={editAction}
+          />
+        </ScrollContent>
       </Screen>
     );
   }
@@ -89,7 +94,7 @@ export default function DepartureCheckScreen({ navigation }) {
             <Confetti />
           </>
         ) : (
-          <Caption variant="bodyStrong" align="center" aria-live="polite">
+          <Caption variant="bodyStrong" align="center">
             {t('departure.stepsLeft', { count: steps.length - checkedStepIds.length })}
           </Caption>
         )}

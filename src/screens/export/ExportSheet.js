@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Caption from '../../components/Caption';
 import ChipGroup from '../../components/ChipGroup';
-import Notice from '../../components/Notice';
 import Sheet from '../../components/overlay/Sheet';
 import TaskProgress from '../../components/progress/TaskProgress';
+import StatusMessage from '../../components/StatusMessage';
 import { sumBy } from '../../domain/collections';
 import { isAdvancedExport } from '../../domain/premium';
 import { countStatuses } from '../../domain/progress';
@@ -56,8 +56,8 @@ export default function ExportSheet({ list, onClose }) {
 
   const footer = (
     <>
-      {isEmpty && <Notice tone="warning" message={t(`export.empty.${options.scope}`)} />}
-      {hasFailed && <Notice tone="danger" message={t('export.failed')} />}
+      {isEmpty && <StatusMessage tone="warning" message={t(`export.empty.${options.scope}`)} />}
+      {hasFailed && <StatusMessage tone="danger" message={t('export.failed')} />}
       {isExporting ? (
         <TaskProgress label={t('export.working')} progress={progress} />
       ) : (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import OptionField from '../../components/form/OptionField';
-import Notice from '../../components/Notice';
 import Sheet from '../../components/overlay/Sheet';
+import StatusMessage from '../../components/StatusMessage';
 
 const ITEM_FIELDS = [
   'name',
@@ -51,7 +51,7 @@ export default function ColumnSheet({ columns, onClose }) {
       onClose={onClose}
     >
       {!fields.includes('name') && (
-        <Notice tone="warning" message={t('import.nameColumnRequired')} />
+        <StatusMessage tone="warning" message={t('import.nameColumnRequired')} />
       )}
       {columns.map(({ header, example }, index) => (
         <OptionField

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AddButton from '../../components/AddButton';
@@ -41,7 +41,7 @@ export default function QuickAddBar({ listId, onItemAdded }) {
   });
 
   function addTypedItem() {
-    if (name !== '' && !isTooLong)
+    if (!isTooLong)
       addDraft({ name, quantity, categoryName: category?.name, categoryIcon: category?.icon });
   }
 
@@ -85,7 +85,7 @@ export default function QuickAddBar({ listId, onItemAdded }) {
             value={text}
             onChangeText={setText}
             onFocus={() => setWasFocused(true)}
-            onSubmitEditing={addTypedItem}
+            onSubmitEditing={name === '' ? Keyboard.dismiss : addTypedItem}
             enterKeyHint="next"
             keepsFocus
             hasError={isTooLong}

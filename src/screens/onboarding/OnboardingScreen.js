@@ -9,6 +9,7 @@ import OptionField from '../../components/form/OptionField';
 import TextField from '../../components/form/TextField';
 import Icon from '../../components/Icon';
 import Landscape from '../../components/illustrations/Landscape';
+import LinkButton from '../../components/LinkButton';
 import FormContent from '../../components/screen/FormContent';
 import Typography from '../../components/Typography';
 import { MAX_VEHICLE_NAME_LENGTH } from '../../domain/limits';
@@ -51,12 +52,7 @@ export default function OnboardingScreen() {
     onSaved: () => requestNotificationPermission(store).catch(ignoreError),
   });
 
-  const footer = (
-    <>
-      <Button label={t('onboarding.continue')} onPress={submitForm} />
-      <Button variant="text" size="compact" label={t('backup.restore')} onPress={startRestore} />
-    </>
-  );
+  const footer = <Button label={t('common.continue')} onPress={submitForm} />;
 
   return (
     <View style={[layout.fill, { paddingBottom: insets.bottom }]}>
@@ -80,10 +76,11 @@ export default function OnboardingScreen() {
           autoCapitalize="words"
           onSubmitEditing={submitForm}
         />
-        <View style={layout.inline}>
+        <View style={[layout.inline, layout.center]}>
           <Icon name="lock-closed-outline" size={15} color="textMuted" />
           <Caption style={layout.shrink}>{t('onboarding.privacy')}</Caption>
         </View>
+        <LinkButton label={t('backup.restore')} onPress={startRestore} />
       </FormContent>
     </View>
   );

@@ -34,7 +34,7 @@ function PackCardContent({ item }) {
       </Caption>
       <Typography
         role="heading"
-        aria-live="polite"
+
         variant={getNameVariant(item.name, isNarrow)}
         style={styles.text}
       >

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import PackingBar from '../../components/progress/PackingBar';
 import { sortBy } from '../../domain/collections';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
@@ -21,6 +22,8 @@ export default function PackStep({ run: { queue, answers, counts, addAnswer, und
   // The answered card slides away on top of the next one. The two cards take turns, by the parity
   // of their index, so a step mounts nothing.
   const cardIndexes = exitingIndex === index - 1 ? [index, exitingIndex] : [index];
+
+  useAnnouncement(queue[index].name);
 
   function answerCard(answer) {
     setExitingIndex(index);

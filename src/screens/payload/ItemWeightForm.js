@@ -32,9 +32,11 @@ export default function ItemWeightForm({ item, positionText, onNext }) {
   const formatter = useFormatter();
   const { setItemWeight } = useActions();
   const typicalGrams = useMemo(() => findTypicalWeight(item.name, t), [item, t]);
+  // Saving the empty field accepts the typical weight that it shows as its placeholder.
+  const weightSchema = createWeightSchema(t).transform((grams) => grams ?? typicalGrams);
   const { form, submitForm } = useSavedForm({
-    schema: z.object({ weightGrams: requireValue(t, createWeightSchema(t)) }),
-    defaultValues: { weightGrams: formatter.formatInputWeight(typicalGrams) },
+    schema: z.object({ weightGrams: requireValue(t, weightSchema) }),
+    defaultValues: { weightGrams: '' },
     onSave: ({ weightGrams }) =>
       setItemWeight({ listId: item.listId, itemId: item.id, weightGrams }),
     onSaved: onNext,
@@ -65,11 +67,11 @@ export default function ItemWeightForm({ item, positionText, onNext }) {
           typicalGrams &&
           t('payload.typicalWeight', { weight: formatter.formatWeight(typicalGrams) })
         }
+        placeholder={formatter.formatInputWeight(typicalGrams)}
         inputMode="decimal"
         suffix="kg"
         isLarge
         autoFocus
-        selectTextOnFocus
         keepsFocus
         onSubmitEditing={submitForm}
       />

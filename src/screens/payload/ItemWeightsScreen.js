@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/screen/Screen';
+import ScrollContent from '../../components/screen/ScrollContent';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { selectItemsWithCategory } from '../../store/selectors';
@@ -32,12 +33,14 @@ export default function ItemWeightsScreen({ route }) {
           onNext={() => setIndex(index + 1)}
         />
       ) : (
-        <EmptyState
-          illustration="scale"
-          title={t('payload.weightsDoneTitle')}
-          message={t('payload.weightsDoneMessage')}
-          action={{ variant: 'filled', label: t('common.done'), onPress: closeScreen }}
-        />
+        <ScrollContent>
+          <EmptyState
+            illustration="scale"
+            title={t('payload.weightsDoneTitle')}
+            message={t('payload.weightsDoneMessage')}
+            action={{ variant: 'filled', label: t('common.done'), onPress: closeScreen }}
+          />
+        </ScrollContent>
       )}
     </Screen>
   );

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import Caption from '../../components/Caption';
 import Card from '../../components/Card';
-import Columns from '../../components/Columns';
 import SelectionMark from '../../components/SelectionMark';
 import Typography from '../../components/Typography';
 import { layout } from '../../theme/layout';
@@ -11,7 +10,7 @@ import { layout } from '../../theme/layout';
 export default function OfferCards({ offers, selectedIndex, onSelect }) {
   const { t } = useTranslation();
   return (
-    <Columns>
+    <View style={layout.tightColumns}>
       {offers.map(({ productId, priceText, period, trialDays }, index) => {
         const isSelected = index === selectedIndex;
         return (
@@ -21,10 +20,10 @@ export default function OfferCards({ offers, selectedIndex, onSelect }) {
             aria-checked={isSelected}
             isSelected={isSelected}
             onPress={() => onSelect(index)}
-            style={layout.grow}
+            style={layout.fill}
           >
             <View style={layout.inline}>
-              <Typography variant="title" style={layout.fill}>
+              <Typography variant="title" maxFontSizeMultiplier={1.4} style={layout.fill}>
                 {priceText}
               </Typography>
               <SelectionMark isSelected={isSelected} size={22} />
@@ -34,6 +33,6 @@ export default function OfferCards({ offers, selectedIndex, onSelect }) {
           </Card>
         );
       })}
-    </Columns>
+    </View>
   );
 }

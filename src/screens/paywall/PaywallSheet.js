@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Caption from '../../components/Caption';
-import Notice from '../../components/Notice';
 import Sheet from '../../components/overlay/Sheet';
+import StatusMessage from '../../components/StatusMessage';
 import { isBillingFailure } from '../../domain/BillingError';
 import { useAppStore, useSelector } from '../../hooks/useAppStore';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTask } from '../../hooks/useTask';
 import { purchasePremium, restorePremium } from '../../store/entitlement';
 import { selectIsPremium } from '../../store/selectors';
@@ -19,6 +20,7 @@ import { useOffers } from './useOffers';
 export default function PaywallSheet({ benefit, onClose }) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const isNarrow = useIsNarrow();
   const isPremium = useSelector(selectIsPremium);
   const { status, offers, reloadOffers } = useOffers();
   const [offerIndex, setOfferIndex] = useState(0);
@@ -38,10 +40,15 @@ export default function PaywallSheet({ benefit, onClose }) {
   const retryAction = { label: t('common.retry'), onPress: () => runRequest(attempt.sendRequest) };
   const hasFailed = isBillingFailure(attempt?.outcome);
 
+  const links = <PaywallLinks onRestore={() => runRequest(() => restorePremium(store))} />;
+  const offerCards = offer && (
+    <OfferCards offers={offers} selectedIndex={offerIndex} onSelect={setOfferIndex} />
+  );
+
   const footer = (
     <>
       {attempt && (
-        <Notice
+        <StatusMessage
           tone={hasFailed ? 'danger' : 'info'}
           message={t(`paywall.outcomes.${attempt.outcome}`)}
           actions={hasFailed && [retryAction]}
@@ -49,7 +56,7 @@ export default function PaywallSheet({ benefit, onClose }) {
       )}
       {status === 'loading' && <Button isBusy label={t('paywall.loading')} />}
       {status === 'unavailable' && (
-        <Notice
+        <StatusMessage
           tone="warning"
           message={t('paywall.outcomes.unavailable')}
           actions={[{ label: t('paywall.reload'), onPress: reloadOffers }]}
@@ -71,14 +78,16 @@ export default function PaywallSheet({ benefit, onClose }) {
           </Caption>
         </>
       )}
-      <PaywallLinks onRestore={() => runRequest(() => restorePremium(store))} />
+      {!isNarrow && links}
     </>
   );
 
   return (
     <Sheet title={t('paywall.title')} footer={footer} onClose={onClose}>
+      {/* Where the content must scroll, the prices come first. */}
+      {isNarrow && offerCards}
       <PremiumBenefits leadingBenefit={benefit} />
-      {offer && <OfferCards offers={offers} selectedIndex={offerIndex} onSelect={setOfferIndex} />}
+      {isNarrow ? links : offerCards}
     </Sheet>
   );
 }

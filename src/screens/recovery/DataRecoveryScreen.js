@@ -31,8 +31,8 @@ export default function DataRecoveryScreen() {
         />
         {recoveryCopy && (
           <>
-            <BackupContents backup={recoveryCopy} />
             <Button label={t('recovery.useCopy')} isBusy={isRecovering} onPress={recoverData} />
+            <BackupContents backup={recoveryCopy} />
           </>
         )}
         <Button

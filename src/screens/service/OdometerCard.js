@@ -23,9 +23,13 @@ export default function OdometerCard() {
   function editReading() {
     openOverlay(TextPromptSheet, {
       title: t('service.odometer'),
-      initialText: formatter.formatInputDistance(odometerKm, unit),
       schema: requireValue(t, createDistanceSchema(t, unit)),
-      fieldProps: { label: t('service.readingToday'), inputMode: 'numeric', suffix: unit },
+      fieldProps: {
+        label: t('service.readingToday'),
+        placeholder: formatter.formatInputDistance(odometerKm, unit),
+        inputMode: 'numeric',
+        suffix: unit,
+      },
       onSave: (kilometers) =>
         updateVehicle({ odometerKm: kilometers, odometerDate: toCalendarDate(today) }),
     });

@@ -1,13 +1,13 @@
 async function completeOnboarding({ t, ...app }, name) {
   await app.fillField(t('onboarding.vehicleName'), name);
-  await app.tap(t('onboarding.continue'));
+  await app.tap(t('common.continue'));
 }
 
 export async function visitFreshInstall(app) {
   const { t } = app;
   await app.openApp({ scenario: 'empty' });
   await app.captureState('onboarding');
-  await app.tap(t('onboarding.continue'));
+  await app.tap(t('common.continue'));
   await app.captureState('onboarding-error');
   await completeOnboarding(app, 'Sunny');
   await app.captureState('cockpit-empty');
