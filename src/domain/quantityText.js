@@ -2,7 +2,7 @@ import { findUnitKind, findWeightUnit } from '../import/vocabulary';
 import { MAX_QUANTITY } from './limits';
 
 // The patterns expect text in which each run of white space is one space.
-const LEADING_MULTIPLIER_PATTERN = /^([1-9]\d*) ?(?:× ?|[x*] )(.+)$/i;
+const LEADING_MULTIPLIER_PATTERN = /^([1-9]\d*) ?(?:× ?|[x*] |(?<=\d)x(?=[^\s\d]{3}))(.+)$/i;
 const LEADING_DIMENSIONS_PATTERN = /^\d+(?:×| [x×] )\d[\d.,]* ?([a-z]*)/i;
 const LEADING_NUMBER_PATTERN = /^([1-9]\d*) (([^\d\s%°"'&+/×–-][^\s/-]*) ?(.*))$/;
 const LENGTH_UNIT_PATTERN = /^(?:mm|cm|m|ft|in|x)$/i;
@@ -15,6 +15,9 @@ const TRAILING_PATTERNS = [
 const TRAILING_DIMENSIONS_PATTERN = /\d(?:×| [x×] )\d+$/i;
 const TRAILING_UNIT_PATTERN = / (?:([1-9]\d*) ?([^\d\s()]+)|\(([1-9]\d*) ?([^\d\s()]+)\))$/;
 const TRAILING_SEPARATOR_PATTERN = /(?:[,:]| [–—-])? ?$/;
+
+// A larger number without "x" or a unit is usually a model, as in "907 gas bottle".
+const MAX_BARE_QUANTITY = 99;
 
 function isMeasureUnit(word) {
   return findUnitKind(word) === 'measure' || findWeightUnit(word) !== null;
@@ -34,7 +37,8 @@ function matchLeadingMultiplier(text) {
 function matchLeadingNumber(text) {
   const [, digits, name, firstWord, otherWords] = LEADING_NUMBER_PATTERN.exec(text) ?? [];
   if (!digits || isMeasureUnit(firstWord)) return null;
-  return { name: findUnitKind(firstWord) === 'piece' ? otherWords : name, digits };
+  if (findUnitKind(firstWord) === 'piece') return { name: otherWords, digits };
+  return Number(digits) <= MAX_BARE_QUANTITY ? { name, digits } : null;
 }
 
 function getTextBefore({ input, index }) {

@@ -41,6 +41,8 @@ test.each([
   ['1,250', 1250],
   [',5', 500],
   ['2 kg', 2000],
+  ['500 g', 500],
+  ['1.250g', 1250],
 ])('reads the item weight "%s" as %d g', (text, expectedGrams) => {
   expect(parseItemWeight(text)).toBe(expectedGrams);
 });

@@ -10,7 +10,7 @@ test.each([
   ['2x 12V fan', '12V fan', 2],
   ['2 x 11 kg gas bottle', '11 kg gas bottle', 2],
   ['4 Stück Teller', 'Teller', 4],
-  ['999 pegs', 'pegs', 999],
+  ['999x pegs', 'pegs', 999],
 ])('reads the quantity before the name in "%s"', (text, name, quantity) => {
   expect(splitQuantity(text)).toEqual({ name, quantity });
 });

@@ -101,3 +101,29 @@ test('importing a third list waits for the purchase', async () => {
 
   expect(getStatusLabels()).toEqual(['Kettle: Open']);
 });
+
+test('names the columns that it leaves out', async () => {
+  await renderFilePreview('list.csv', 'Item,Weight,Unit,Who,Price\nChair,3,kg,Driver,20', SEED);
+
+  expect(getButton(/Columns left out/)).toHaveTextContent(/outWho, Price/);
+});
+
+test('unticks the rows that the list already holds', async () => {
+  await renderListDetail(['Kettle']);
+  await pressInOrder('List menu', 'Import items');
+
+  await fillField('Paste your list', 'kettle\nMugs');
+  await press('Preview');
+
+  expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
+    /kettleAlready in this list/,
+  );
+});
+
+test('asks before it discards a preview', async () => {
+  await renderFilePreview('list.txt', 'Kettle', SEED);
+
+  await press('Close');
+
+  expect(getButton('Keep editing')).toBeOnTheScreen();
+});

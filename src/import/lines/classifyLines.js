@@ -21,6 +21,20 @@ function isListLine(line) {
   return Boolean(line?.hasMarker || line?.table);
 }
 
+function startsBlock(line, nextLine) {
+  return line.startsParagraph && nextLine?.startsParagraph === false;
+}
+
+/** True for a usual category with no heading style at all, such as "Kitchen". */
+function isPlainCategory({ source, text }) {
+  return (
+    source === text &&
+    text !== text.toUpperCase() &&
+    !text.endsWith(':') &&
+    findLabelKind(text) === 'category'
+  );
+}
+
 function describeDocument(lines) {
   const parentFlags = lines.flatMap((line, index) =>
     line.hasMarker && line.indent === 0 ? [lines[index + 1]?.indent > 0] : [],
@@ -29,6 +43,10 @@ function describeDocument(lines) {
     frontMatterEnd: findFrontMatterEnd(lines),
     // Ticks alone do not count: a plain list often marks only what is packed.
     hasMarkedItems: lines.some((line) => isListLine(line) && (line.status ?? 'open') === 'open'),
+    isMostlyUnmarked: lines.filter(isListLine).length < lines.length / 2,
+    hasPlainHeadings: lines.some(
+      (line, index) => startsBlock(line, lines[index + 1]) && isPlainCategory(line),
+    ),
     isOutline: parentFlags.length > 1 && parentFlags.every(Boolean),
   };
 }
@@ -58,11 +76,20 @@ function isParentBullet(line, nextLine, { isOutline }) {
   return line.status === null && nextLine.hasMarker && (isOutline || hasLabelStyle(line));
 }
 
-function isLabel(line, nextLine, { hasMarkedItems }) {
+/** A plain line above bullets heads them, unless it continues a list of plain items. */
+function headsBullets(line, previousLine, nextLine, { hasMarkedItems, isMostlyUnmarked }) {
+  const followsPlainItem =
+    !line.startsParagraph && previousLine?.kind === 'item' && !previousLine.hasMarker;
+  return hasMarkedItems && isListLine(nextLine) && !(isMostlyUnmarked && followsPlainItem);
+}
+
+function isLabel(line, previousLine, nextLine, documentTraits) {
   if (hasLabelStyle(line)) return true;
   if (!nextLine || line.text.length > MAX_CATEGORY_NAME_LENGTH) return false;
   if (splitQuantity(line.text).quantity > 1) return false;
-  if (nextLine.indent > line.indent + 1 || (hasMarkedItems && isListLine(nextLine))) return true;
+  if (nextLine.indent > line.indent + 1) return true;
+  if (headsBullets(line, previousLine, nextLine, documentTraits)) return true;
+  if (documentTraits.hasPlainHeadings && startsBlock(line, nextLine)) return true;
   if (!line.startsParagraph) return false;
   return looksLikeHeading(line.text, nextLine.text) || findLabelKind(line.text) === 'noCategory';
 }
@@ -88,7 +115,8 @@ function classifyLine(line, previousLine, nextLine, documentTraits) {
   if (isBelowBullet && line.indent > previousLine.indent + 1) return { kind: 'note' };
   if (previousLine?.kind === 'note' && line.indent >= previousLine.indent) return { kind: 'note' };
   if (documentTraits.hasMarkedItems && isSentence(line)) return { kind: 'prose' };
-  if (isLabel(line, nextLine, documentTraits)) return createHeading(line, LABEL_LEVEL);
+  if (isLabel(line, previousLine, nextLine, documentTraits))
+    return createHeading(line, LABEL_LEVEL);
   const endsParagraph = !nextLine || nextLine.startsParagraph;
   const standsAlone = endsParagraph && (line.startsParagraph || previousLine?.kind === 'heading');
   return { kind: 'item', isDoubtful: documentTraits.hasMarkedItems && standsAlone };

@@ -2,7 +2,7 @@ import { findLabelKind, findStatus } from '../vocabulary';
 import { splitWeightUnit } from '../weightText';
 import { hasShare } from './cells';
 import { parseQuantity } from './cellValues';
-import { findHeaderMeaning } from './header';
+import { findHeaderMeaning, isTotalWeightHeader } from './header';
 
 const MIN_ROW_NUMBER_COUNT = 3;
 const MAX_DISTINCT_CATEGORY_SHARE = 0.7;
@@ -57,13 +57,17 @@ function detectFieldsByContent(columns) {
   });
 }
 
-/** Picks among columns that name the same field: a filled one, and the broadest categories. */
+/** Picks among columns of one field: a filled one, the broadest categories, a weight per piece. */
 function pickColumn(candidates, field) {
   const filledColumns = candidates.filter(({ values }) => values.length > 0);
   if (field === 'categoryName') {
     filledColumns.sort((first, second) => countDistinctValues(first) - countDistinctValues(second));
   }
-  return filledColumns[0] ?? candidates[0];
+  return (
+    filledColumns.find(({ header }) => !isTotalWeightHeader(header)) ??
+    filledColumns[0] ??
+    candidates[0]
+  );
 }
 
 function detectFieldsByHeader(columns) {

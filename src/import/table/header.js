@@ -1,4 +1,4 @@
-import { findColumnMeaning, findWeightUnit, getWordKey } from '../vocabulary';
+import { findColumnMeaning, findLabelKind, findWeightUnit, getWordKey } from '../vocabulary';
 import { countFilledCells } from './cells';
 
 const MAX_HEADER_ROW_INDEX = 20;
@@ -14,6 +14,13 @@ export function findHeaderUnit(header) {
   return getWordKey(header).split(' ').map(findWeightUnit).find(Boolean) ?? null;
 }
 
+/** True for "Total weight" or "Gesamt (kg)": the weight of all pieces in the row. */
+export function isTotalWeightHeader(header) {
+  const words = getWordKey(header).split(' ');
+  const namesWeight = (word) => findColumnMeaning(word) === 'weightGrams' || findWeightUnit(word);
+  return words.some((word) => findLabelKind(word) === 'total') && words.some(namesWeight);
+}
+
 function isWeightHeader(header) {
   const [firstWord] = getWordKey(header).split(' ');
   if (findWeightUnit(header)) return true;
@@ -23,6 +30,7 @@ function isWeightHeader(header) {
 /** Returns the item field that `header` names, 'weightUnit', 'unused' or null. */
 export function findHeaderMeaning(header) {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return null;
+  if (isTotalWeightHeader(header)) return 'weightGrams';
   const name = header.replace(HOMEBOX_PREFIX_PATTERN, '');
   return (
     findColumnMeaning(name) ??
@@ -48,4 +56,14 @@ export function findHeader(rows) {
   const matchCounts = topRows.map((row) => countMatches(row, row === firstFullRow));
   const matchCount = Math.max(0, ...matchCounts);
   return { index: matchCount > 0 ? matchCounts.indexOf(matchCount) : -1, matchCount };
+}
+
+/** Returns the header, or else the first value, of each of `columns` whose content is not imported. */
+export function getUnusedColumnNames(columns) {
+  return columns
+    .filter(
+      ({ header, example, field }) =>
+        example && !field && findHeaderMeaning(header ?? '') !== 'weightUnit',
+    )
+    .map(({ header, example }) => header ?? example);
 }

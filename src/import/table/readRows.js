@@ -4,6 +4,7 @@ import { parseItemText, splitListMarker } from '../itemText';
 import { findLabelKind, findStatus } from '../vocabulary';
 import { joinCells } from './cells';
 import { readQuantityCell, readStatusCell, readWeightCell } from './cellValues';
+import { isTotalWeightHeader } from './header';
 import { findHeadingRows } from './headingRows';
 import { resolveWeightUnit } from './weightUnits';
 
@@ -27,20 +28,22 @@ function readNameCell({ name, status, quantity, weightGrams }) {
   return { ...values, status: marker.status ?? 'open' };
 }
 
-function readItem(texts, { categoryName, tickedStatus, weightUnit }) {
+function readItem(texts, { categoryName, tickedStatus, weightUnit, hasTotalWeights }) {
   const nameCell = readNameCell(texts);
   const quantity = readQuantityCell(texts.quantity);
   const status = readStatusCell(texts.status, tickedStatus);
   const weight = readWeightCell(texts.weightGrams, weightUnit);
+  const pieceCount = quantity.value ?? nameCell.quantity;
+  const pieceGrams = weight.value && Math.round(weight.value / (hasTotalWeights ? pieceCount : 1));
   return {
     item: {
       name: nameCell.name,
       categoryName,
-      quantity: quantity.value ?? nameCell.quantity,
+      quantity: pieceCount,
       status: status.value ?? nameCell.status,
       note: joinNotes([nameCell.note, texts.note, quantity.note, status.note, weight.note]),
       storageLocation: texts.storageLocation,
-      weightGrams: weight.value ?? nameCell.weightGrams,
+      weightGrams: pieceGrams ?? nameCell.weightGrams,
     },
     warnings: [quantity.warning, status.warning, weight.warning].filter(Boolean),
   };
@@ -65,6 +68,7 @@ export function readRows(table) {
   const { getUnit, assumption } = resolveWeightUnit(table);
   const statusHeader = headers[fields.indexOf('status')] ?? '';
   const tickedStatus = findStatus(statusHeader) === 'missing' ? 'missing' : 'packed';
+  const hasTotalWeights = isTotalWeightHeader(headers[fields.indexOf('weightGrams')] ?? '');
   const startsCategory = (row) => headingRows.has(row) || row.cells[fields.indexOf('categoryName')];
   let { categoryName } = table;
   const entries = rows.flatMap((row, index) => {
@@ -76,7 +80,12 @@ export function readRows(table) {
     }
     const texts = getFieldTexts(row, fields);
     if (texts.categoryName) categoryName = getCategoryName(texts.categoryName);
-    return readRow(row, texts, { categoryName, tickedStatus, weightUnit: getUnit(row) });
+    return readRow(row, texts, {
+      categoryName,
+      tickedStatus,
+      hasTotalWeights,
+      weightUnit: getUnit(row),
+    });
   });
   return assumption
     ? [createWarningEntry(assumption.rowNumber, 'assumedWeightUnit', assumption.unit), ...entries]

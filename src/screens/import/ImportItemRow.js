@@ -6,7 +6,7 @@ import SelectableRow from '../../components/SelectableRow';
 import { useFormatter } from '../../hooks/useAppStore';
 import { joinDetails } from '../../i18n/phrases';
 
-export default function ImportItemRow({ item, warnings = [], isIncluded, onPress }) {
+export default function ImportItemRow({ item, warnings = [], isDuplicate, isIncluded, onPress }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const details = joinDetails([
@@ -22,7 +22,9 @@ export default function ImportItemRow({ item, warnings = [], isIncluded, onPress
       tone="warning"
       title={<ItemName item={item} />}
       titleColor={isIncluded ? 'text' : 'textMuted'}
-      subtitle={[details, ...reasons].filter(Boolean).join('\n')}
+      subtitle={[details, isDuplicate && t('import.alreadyInList'), ...reasons]
+        .filter(Boolean)
+        .join('\n')}
       detail={item.status !== 'open' && <StatusBadge status={item.status} />}
       isSelected={isIncluded}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,13 +6,15 @@ import Button from '../../components/Button';
 import OptionField from '../../components/form/OptionField';
 import Notice from '../../components/Notice';
 import SectionCardList from '../../components/SectionCardList';
-import { groupBy, toggleValue } from '../../domain/collections';
+import { groupBy } from '../../domain/collections';
 import { useOverlays } from '../../hooks/useOverlays';
 import { describeDrafts } from '../../i18n/phrases';
+import { getUnusedColumnNames } from '../../import/table/header';
 import { layout } from '../../theme/layout';
 import ColumnSheet from './ColumnSheet';
 import ImportItemRow from './ImportItemRow';
 import ImportWarnings from './ImportWarnings';
+import { useImportSelection } from './useImportSelection';
 import { useImportTarget } from './useImportTarget';
 
 function buildSections({ items, warnings }, t) {
@@ -42,9 +44,10 @@ export default function ImportPreview({
   const { t } = useTranslation();
   const { openOverlay } = useOverlays();
   const { target, fieldProps } = useImportTarget({ initialListId, fileName: source.fileName });
-  const [excludedItems, setExcludedItems] = useState([]);
+  const { duplicates, isIncluded, toggleItem } = useImportSelection(items, target.listId);
   const sections = useMemo(() => buildSections(preview, t), [preview, t]);
-  const includedItems = items.filter((item) => !excludedItems.includes(item));
+  const includedItems = items.filter(isIncluded);
+  const unusedColumnNames = getUnusedColumnNames(columns);
 
   async function changeColumns() {
     const columnFields = await openOverlay(ColumnSheet, { columns });
@@ -60,8 +63,9 @@ export default function ImportPreview({
     <ImportItemRow
       item={row.item}
       warnings={row.warnings}
-      isIncluded={!excludedItems.includes(row.item)}
-      onPress={() => setExcludedItems(toggleValue(excludedItems, row.item))}
+      isDuplicate={duplicates.has(row.item)}
+      isIncluded={isIncluded(row.item)}
+      onPress={() => toggleItem(row.item)}
     />
   );
 
@@ -80,6 +84,14 @@ export default function ImportPreview({
               actions={sourceActions.filter(Boolean)}
             />
             <OptionField {...fieldProps} />
+            {unusedColumnNames.length > 0 && (
+              <Notice
+                tone="warning"
+                title={t('import.columnsLeftOut')}
+                message={unusedColumnNames.join(', ')}
+                onPress={changeColumns}
+              />
+            )}
             {warnings.length > 0 && <ImportWarnings warnings={warnings} />}
           </View>
         }

@@ -23,7 +23,7 @@ export default function ImportScreen({ navigation, route }) {
   const { requireListCapacity } = usePremiumGate();
   const [text, setText] = useState('');
   const { preview, previewSource, pickFile, isReading, clearPreview } = useImportSource();
-  const disableGuard = useDiscardGuard(text !== '');
+  const disableGuard = useDiscardGuard(text !== '' || preview !== null);
 
   /** `target` is `{ listId }` for an existing list, or `{ name, type }` for a new one. */
   const [importItems] = useTask(async (items, target) => {
