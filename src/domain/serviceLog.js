@@ -48,3 +48,13 @@ export function summarizeCosts(entries) {
     bars,
   };
 }
+
+export function isSourceOfReading(entry, { odometerKm, odometerDate }) {
+  return entry?.odometerKm === odometerKm && entry.date === odometerDate;
+}
+
+/** Returns whether `entry` is later than the vehicle's reading and yet shows less. */
+export function isBelowEarlierReading(entry, { odometerKm, odometerDate }) {
+  if (entry.odometerKm === null || odometerKm === null) return false;
+  return entry.date > odometerDate && entry.odometerKm < odometerKm;
+}

@@ -1,4 +1,8 @@
-import { completeService, saveServiceEntry } from '../../src/domain/reducers/serviceReducers';
+import {
+  completeService,
+  deleteServiceEntry,
+  saveServiceEntry,
+} from '../../src/domain/reducers/serviceReducers';
 import { buildNextService, buildServiceEntry } from '../support/seedData';
 
 const DATA = {
@@ -21,4 +25,25 @@ test('a service without an interval has no following one', () => {
   expect(
     completeService(DATA, { entry: buildServiceEntry(), distanceUnit: 'km' }).nextService,
   ).toBeNull();
+});
+
+test('deleting the entry that set the odometer falls back to the previous reading', () => {
+  const data = saveServiceEntry(
+    DATA,
+    buildServiceEntry({ id: 'typo', date: '2027-05-01', odometerKm: 525_000 }),
+  );
+
+  expect(deleteServiceEntry(data, { entryId: 'typo' }).vehicle).toEqual(DATA.vehicle);
+});
+
+test('correcting the reading of a completed service moves the next due distance', () => {
+  const entry = buildServiceEntry({ date: '2027-05-01', odometerKm: 526_000 });
+  const data = completeService(
+    { ...DATA, nextService: buildNextService({ intervalMonths: 12, intervalKm: 15_000 }) },
+    { entry, distanceUnit: 'km' },
+  );
+
+  const { nextService } = saveServiceEntry(data, { ...entry, odometerKm: 52_600 });
+
+  expect(nextService.dueOdometerKm).toBe(67_600);
 });

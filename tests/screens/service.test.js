@@ -146,3 +146,15 @@ test('"Mark as done" logs the service and sets the next one from the interval', 
   expect(screen.getByText('6 Feb 2029 or 105,400 km')).toBeOnTheScreen();
   expect(getButton(/Regular service/)).toHaveTextContent(/6 Feb · 65,400 km/);
 });
+
+test('refuses a reading below an earlier one', async () => {
+  await renderTab('Service', DISTANCE_SEED);
+  await press('Mark as done');
+
+  await fillField('Odometer', '5260');
+  await press('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'The odometer already showed 52,400 km on 22 Apr 2027.',
+  );
+});

@@ -43,7 +43,10 @@ function createSchema(t, unit) {
       intervalKm: createDistanceSchema(t, unit),
       reminderLeadDays: z.array(z.number()),
     })
-    .refine(hasTimeInterval, { path: ['intervalMonths'], message: t('form.required') });
+    .refine(hasTimeInterval, {
+      path: ['intervalMonths'],
+      message: t('service.intervalNeedsMonths'),
+    });
 }
 
 export default function NextServiceEditorScreen() {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import Caption from '../../components/Caption';
 import Columns from '../../components/Columns';
 import DateField from '../../components/form/DateField';
 import OptionField from '../../components/form/OptionField';
@@ -9,7 +10,6 @@ import TextField from '../../components/form/TextField';
 import FormScreen from '../../components/screen/FormScreen';
 import { findById } from '../../domain/collections';
 import { CURRENCIES } from '../../domain/money';
-import { requireValue } from '../../forms/fieldSchemas';
 import { useEditor } from '../../forms/useEditor';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDistanceUnit } from '../../hooks/useDistanceUnit';
@@ -33,7 +33,6 @@ export default function ServiceEntryEditorScreen({ route }) {
     value: code,
     label: code,
   }));
-  const schema = createServiceEntrySchema(state, t);
   // A distance interval counts from this reading.
   const needsOdometer = completesService && state.data.nextService.intervalKm !== null;
 
@@ -44,9 +43,7 @@ export default function ServiceEntryEditorScreen({ route }) {
   }
 
   const editor = useEditor({
-    schema: needsOdometer
-      ? schema.extend({ odometerKm: requireValue(t, schema.shape.odometerKm) })
-      : schema,
+    schema: createServiceEntrySchema({ state, savedEntry, needsOdometer, t }),
     defaultValues,
     onSave: saveEntry,
   });
@@ -96,6 +93,7 @@ export default function ServiceEntryEditorScreen({ route }) {
           )}
         />
       </Columns>
+      <Caption>{completesService && t('service.intervalHint')}</Caption>
     </FormScreen>
   );
 }
