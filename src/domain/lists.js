@@ -27,5 +27,5 @@ export function getUnfinishedLists({ lists, itemsByListId }, today) {
 }
 
 export function getListInProgress(data, today) {
-  return getCurrentTrips(data.lists, today)[0] ?? getUnfinishedLists(data, today)[0] ?? null;
+  return getUnfinishedLists(data, today)[0] ?? getCurrentTrips(data.lists, today)[0] ?? null;
 }

@@ -10,6 +10,7 @@ export const FREE_ENTITLEMENT = {
   isTrial: false,
   expiresAt: null,
   lastCheckedAt: null,
+  hasUnseenLapse: false,
 };
 
 /**

@@ -140,6 +140,7 @@ export const entitlementSchema = z.object({
   isTrial: z.boolean(),
   expiresAt: timestamp.nullable(),
   lastCheckedAt: timestamp,
+  hasUnseenLapse: z.boolean().default(false),
 });
 
 export function createVehicle(fields) {

@@ -16,13 +16,22 @@ export async function loadCachedEntitlement(store) {
   }
 }
 
-async function cacheEntitlement(store, { isPremium, isTrial, expiresAt }) {
-  const now = new Date();
-  const entitlement = { isPremium, isTrial, expiresAt, lastCheckedAt: now.toISOString() };
+function saveEntitlement(store, entitlement) {
   store.setState({ entitlement });
-  await store.services.storage
+  return store.services.storage
     .setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement))
     .catch(ignoreError);
+}
+
+function cacheEntitlement(store, { isPremium, isTrial, expiresAt }) {
+  const previous = store.getState().entitlement;
+  const hasUnseenLapse = !isPremium && (previous.isPremium || previous.hasUnseenLapse);
+  const lastCheckedAt = new Date().toISOString();
+  return saveEntitlement(store, { isPremium, isTrial, expiresAt, lastCheckedAt, hasUnseenLapse });
+}
+
+export function acknowledgeLapse(store) {
+  return saveEntitlement(store, { ...store.getState().entitlement, hasUnseenLapse: false });
 }
 
 /** Replaces the cached entitlement with the store's answer. A slow or failed check keeps it. */

@@ -9,7 +9,9 @@ import {
   openTab,
   press,
   pressInOrder,
+  renderApp,
   renderTab,
+  restartApp,
 } from '../support/renderApp';
 import { buildDocument, createSeededServices, readStoredData } from '../support/seedData';
 
@@ -97,4 +99,16 @@ test('saves the document and tells the user when scheduling fails', async () => 
 
   expect(screen.getByText(/the reminders could not be set/)).toBeOnTheScreen();
   expect((await readStoredData(services)).documents[0].expiryDate).toBe('2028-06-01');
+});
+
+test('the Cockpit reports a lapse until it is dismissed', async () => {
+  const services = await renderApp(PREMIUM_SEED);
+  await emitEvent(() => services.billing.setMode('lapsed'));
+  await restartApp(services);
+  expect(screen.getByText('Premium has ended')).toBeOnTheScreen();
+
+  await press('Close');
+  await restartApp(services);
+
+  expect(screen.queryByText('Premium has ended')).toBeNull();
 });

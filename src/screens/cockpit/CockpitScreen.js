@@ -16,6 +16,7 @@ import { useTabNavigation } from '../../hooks/useTabNavigation';
 import { describeDeparture } from '../../i18n/phrases';
 import { layout } from '../../theme/layout';
 import { useBackupFlow } from '../backup/useBackupFlow';
+import LapseNotice from './LapseNotice';
 import ListInProgress from './ListInProgress';
 import ModeButtons from './ModeButtons';
 import NextDeadlines from './NextDeadlines';
@@ -59,6 +60,7 @@ export default function CockpitScreen() {
             onPress={() => openTab('Documents', { filter: 'due' })}
           />
         </View>
+        <LapseNotice />
         {trips.map((list) => (
           <TripConflictNotice key={list.id} list={list} showsListName={trips.length > 1} />
         ))}
