@@ -105,3 +105,34 @@ test('gives the typed text back when the write fails', async () => {
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Wok');
 });
+
+test('follows a rename of the chosen category', async () => {
+  await renderListDetail([]);
+  await press('Category: Uncategorised');
+  await press('Kitchen', 'radio');
+  await pressInOrder('List menu', 'Edit categories', /^Kitchen/);
+  await fillField('Name', 'Galley');
+  await pressInOrder('Save', 'Back');
+
+  await typeAndSubmit(FIELD_LABEL, 'Wok');
+
+  expect(getButton('Galley, 0 of 1 packed')).toBeOnTheScreen();
+});
+
+test('asks before Back discards half-typed text', async () => {
+  await renderListDetail([]);
+  await fillField(FIELD_LABEL, 'Wo');
+
+  await press('Back');
+
+  expect(getButton('Keep editing')).toBeOnTheScreen();
+});
+
+test('half-typed text does not keep a deleted list open', async () => {
+  await renderListDetail([]);
+  await fillField(FIELD_LABEL, 'Wo');
+
+  await pressInOrder('List menu', 'Delete list', 'Delete list');
+
+  expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+});

@@ -2,8 +2,8 @@ import { assignSortOrders } from '../categories';
 import { moveById, removeById, upsertById } from '../collections';
 import { updateListContents } from './updateListContents';
 
-export function saveCategory(data, { listId, categoryId, name, icon }, { createId, timestamp }) {
-  const category = { id: categoryId ?? createId(), listId, name, icon };
+export function saveCategory(data, { listId, categoryId, name, icon }, { timestamp }) {
+  const category = { id: categoryId, listId, name, icon };
   return updateListContents(data, { listId, timestamp }, ({ categories }) => ({
     categories: assignSortOrders(upsertById(categories, category)),
   }));

@@ -10,6 +10,7 @@ import { createTextSchema } from '../../forms/fieldSchemas';
 import { useSavedForm } from '../../forms/useSavedForm';
 import { useActions, useSelector } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useRecordId } from '../../hooks/useRecordId';
 import { getCategoryIcon } from '../../theme/icons';
 import IconField from './IconField';
 
@@ -21,17 +22,18 @@ function createSchema(t, otherCategories) {
   });
 }
 
-/** Edits `category`, or creates one. Closes with the saved `{ name, icon }`. */
+/** Edits `category`, or creates one. Closes with its id after a save. */
 export default function CategorySheet({ listId, category, onClose }) {
   const { t } = useTranslation();
   const { saveCategory, deleteCategory } = useActions();
   const { confirmAction } = useOverlays();
   const categories = useSelector((state) => state.data.categoriesByListId[listId]);
+  const categoryId = useRecordId(category?.id);
   const editor = useSavedForm({
-    schema: createSchema(t, removeById(categories, category?.id)),
+    schema: createSchema(t, removeById(categories, categoryId)),
     defaultValues: { name: category?.name ?? '', icon: getCategoryIcon(category) },
-    onSave: (values) => saveCategory({ listId, categoryId: category?.id, ...values }),
-    onSaved: onClose,
+    onSave: (values) => saveCategory({ listId, categoryId, ...values }),
+    onSaved: () => onClose(categoryId),
   });
 
   async function confirmDeletion() {
@@ -41,7 +43,7 @@ export default function CategorySheet({ listId, category, onClose }) {
       confirmLabel: t('categories.delete'),
     };
     if (!(await confirmAction(confirmation))) return;
-    deleteCategory({ listId, categoryId: category.id });
+    deleteCategory({ listId, categoryId });
     onClose();
   }
 

@@ -8,7 +8,8 @@ import { getCategoryIcon } from '../../theme/icons';
 
 /**
  * Returns `{ value, label, icon }` for "no category", the list's categories, and the catalog's
- * other categories. `value` is the category's name, or '' for none.
+ * other categories. `value` is the category's name, or '' for none. Only the list's own
+ * categories have a `categoryId`.
  */
 export function useCategoryOptions(listId) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function useCategoryOptions(listId) {
       value: category?.name ?? '',
       label: category?.name ?? t('categories.uncategorized'),
       icon: getCategoryIcon(category),
+      categoryId: category?.id,
     }));
   }, [categories, t]);
 }

@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AddButton from '../../components/AddButton';
 import TextBox from '../../components/form/TextBox';
 import Typography from '../../components/Typography';
+import { findById } from '../../domain/collections';
 import { MAX_ITEM_NAME_LENGTH } from '../../domain/limits';
 import { splitQuantity } from '../../domain/quantityText';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useDiscardGuard } from '../../forms/useDiscardGuard';
+import { useAppStore, useSelector } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
@@ -28,9 +30,14 @@ export default function QuickAddBar({ listId, onItemAdded }) {
   const [text, setText] = useState('');
   // Suggestions mount on the first focus, so opening a list does not build their index.
   const [wasFocused, setWasFocused] = useState(false);
-  const [category, setCategory] = useState(null);
+  const [categoryId, setCategoryId] = useState(null);
+  const category = useSelector((state) =>
+    findById(state.data.categoriesByListId[listId], categoryId),
+  );
   const { name, quantity } = splitQuantity(text.trim());
   const isTooLong = name.length > MAX_ITEM_NAME_LENGTH;
+
+  useDiscardGuard(name !== '');
 
   const [addDraft] = useTask(async (draft) => {
     store.actions.addItems({ listId, drafts: [draft] });
@@ -41,16 +48,15 @@ export default function QuickAddBar({ listId, onItemAdded }) {
   });
 
   function addTypedItem() {
-    if (!isTooLong)
-      addDraft({ name, quantity, categoryName: category?.name, categoryIcon: category?.icon });
+    if (!isTooLong) addDraft({ name, quantity, categoryName: category?.name });
   }
 
   function openEditor() {
     navigation.navigate('ItemEditor', { listId, categoryName: category?.name });
   }
 
-  function changeCategory(nextCategory) {
-    setCategory(nextCategory);
+  function changeCategory(nextCategoryId) {
+    setCategoryId(nextCategoryId);
     inputRef.current?.focus();
   }
 

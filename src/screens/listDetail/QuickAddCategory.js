@@ -5,6 +5,7 @@ import Icon from '../../components/Icon';
 import OptionSheet from '../../components/overlay/OptionSheet';
 import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
@@ -12,13 +13,20 @@ import { useColors } from '../../theme/useColors';
 import CategorySheet from '../categories/CategorySheet';
 import { useCategoryOptions } from '../categories/useCategoryOptions';
 
-/** `category` is `{ name, icon }`, or null for none. */
+/** Calls `onChange` with the id of the chosen category, which it creates if needed, or with null. */
 export default function QuickAddCategory({ listId, category, onChange }) {
   const { t } = useTranslation();
+  const { actions, services } = useAppStore();
   const colors = useColors();
   const { openOverlay } = useOverlays();
   const options = useCategoryOptions(listId);
   const title = t('columns.categoryName');
+
+  function createCategory({ value: name, icon }) {
+    const categoryId = services.device.createId();
+    actions.saveCategory({ listId, categoryId, name, icon });
+    return categoryId;
+  }
 
   async function chooseCategory() {
     const footerOption = { icon: 'add', label: t('categories.new') };
@@ -29,10 +37,10 @@ export default function QuickAddCategory({ listId, category, onChange }) {
       value: category?.name ?? '',
     });
     if (option === footerOption) {
-      const newCategory = await openOverlay(CategorySheet, { listId });
-      if (newCategory) onChange(newCategory);
+      const categoryId = await openOverlay(CategorySheet, { listId });
+      if (categoryId) onChange(categoryId);
     } else if (option) {
-      onChange(option.value ? { name: option.value, icon: option.icon } : null);
+      onChange(option.value ? (option.categoryId ?? createCategory(option)) : null);
     }
   }
 
