@@ -4,7 +4,7 @@ import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import { useStore } from 'zustand';
 
 import ErrorBoundary from './src/components/ErrorBoundary';
 import { StoreContext } from './src/hooks/useAppStore';
+import { PreviousTapContext } from './src/hooks/useDoubleTapGuard';
 import { i18n } from './src/i18n/i18n';
 import AppNavigation from './src/navigation/AppNavigation';
 import RenderErrorScreen from './src/screens/recovery/RenderErrorScreen';
@@ -26,6 +27,7 @@ SplashScreen.preventAutoHideAsync();
 
 export default function App({ services }) {
   const [store] = useState(() => createAppStore(services));
+  const previousTapRef = useRef(null);
   const isLoading = useStore(store, (state) => state.loadStatus === 'loading');
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = !isLoading && (areFontsLoaded || fontError !== null);
@@ -44,9 +46,11 @@ export default function App({ services }) {
           <StoreContext value={store}>
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
-                <ErrorBoundary Fallback={RenderErrorScreen}>
-                  <AppNavigation />
-                </ErrorBoundary>
+                <PreviousTapContext value={previousTapRef}>
+                  <ErrorBoundary Fallback={RenderErrorScreen}>
+                    <AppNavigation />
+                  </ErrorBoundary>
+                </PreviousTapContext>
               </ThemeProvider>
             </I18nextProvider>
           </StoreContext>

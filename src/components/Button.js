@@ -36,7 +36,7 @@ export default function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         styles[size],

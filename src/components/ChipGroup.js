@@ -8,7 +8,7 @@ import ChipRow from './ChipRow';
  * `options` are `{ value, label }`. An array as `value` makes the chips checkboxes. They wrap,
  * unless `isScrollable`, which keeps the height constant while their labels change.
  */
-export default function ChipGroup({ options, value, isScrollable, onSelect }) {
+export default function ChipGroup({ options, value, isScrollable, chipStyle, onSelect }) {
   const isMultiple = Array.isArray(value);
   const chips = options.map((option) => {
     const isSelected = isMultiple ? value.includes(option.value) : value === option.value;
@@ -20,7 +20,7 @@ export default function ChipGroup({ options, value, isScrollable, onSelect }) {
         label={option.label}
         isSelected={isSelected}
         onPress={() => onSelect(option.value)}
-        style={styles.chip}
+        style={[styles.chip, chipStyle]}
       />
     );
   });

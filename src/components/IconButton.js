@@ -5,12 +5,12 @@ import { radii, sizes } from '../theme/tokens';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon, label, color, size = 24, disabled, style, onPress }) {
+export default function IconButton({ icon, label, color, size = 24, disabled, style, ...props }) {
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      {...props}
       style={[layout.center, styles.button, disabled && styles.disabled, style]}
     >
       <Icon name={icon} size={size} color={color} />

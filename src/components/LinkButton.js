@@ -6,18 +6,11 @@ import Touchable from './Touchable';
 import Typography from './Typography';
 
 /** Looks like text, and lines up with text, but has a full touch target. */
-export default function LinkButton({
-  label,
-  color = 'primary',
-  isUnderlined,
-  style,
-  onPress,
-  ...props
-}) {
+export default function LinkButton({ label, color = 'primary', isUnderlined, style, ...props }) {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+
       style={[layout.center, styles.link, style]}
       {...props}
     >

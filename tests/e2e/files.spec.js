@@ -13,8 +13,9 @@ test('a downloaded spreadsheet imports again with every item', async ({ app }) =
   await app.tapRow('Spreadsheet', 'radio');
   const download = await app.downloadFile('Share spreadsheet');
 
-  await app.tap('List menu');
-  await app.tap('Import items');
+  await app.goBack();
+  await app.openTab('lists');
+  await app.tap('Import a list');
   await app.chooseFile('Choose a file', {
     name: download.suggestedFilename(),
     mimeType: 'application/octet-stream',

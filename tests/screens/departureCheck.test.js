@@ -24,7 +24,8 @@ test('keeps the ticks of an unfinished check', async () => {
 
 test('starts unticked after it was finished', async () => {
   await renderDepartureCheck();
-  for (const step of screen.getAllByRole('checkbox')) await emitEvent(() => fireEvent.press(step));
+  for (const step of screen.getAllByRole('checkbox'))
+    await emitEvent(() => fireEvent.press(step, { nativeEvent: {} }));
 
   await pressInOrder('Ready to roll', 'Departure check');
 

@@ -1,4 +1,5 @@
 import {
+  doubleTapThrough,
   fillField,
   getStatusLabels,
   pickDate,
@@ -195,11 +196,28 @@ test('a double tap writes one backup', async () => {
   expect(files.writtenFiles).toHaveLength(1);
 });
 
-test('a double tap on "Delete all data" does not confirm it', async () => {
+test('a double tap on "Delete all data" opens one dialog', async () => {
   const services = await renderTab('Settings', SEED);
 
   await pressTwice('Delete all data');
   await press('Cancel');
 
   expect(countLists(await readStoredData(services))).toBe(1);
+});
+
+test('the second tap of a double tap does not confirm the dialog that the first one opened', async () => {
+  const services = await renderTab('Settings', SEED);
+
+  await doubleTapThrough('Delete all data', 'Delete all data');
+
+  expect(countLists(await readStoredData(services))).toBe(1);
+});
+
+test('the second tap of a double tap does not buy on the paywall that the first one opened', async () => {
+  const { billing } = await renderTab('Settings');
+  jest.spyOn(billing, 'purchase');
+
+  await doubleTapThrough(/Free version/, 'Start 7-day free trial');
+
+  expect(billing.purchase).not.toHaveBeenCalled();
 });

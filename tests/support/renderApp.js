@@ -7,6 +7,8 @@ import { buildList, createSeededServices } from './seedData';
 
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+const SCREEN_READER_PRESS = { nativeEvent: {} };
+
 installFakeClock();
 
 const user = userEvent.setup();
@@ -58,12 +60,19 @@ export async function press(name, role = 'button') {
   await advanceTime();
 }
 
-/** Presses twice before the app can render, as a fast double tap does. */
+/** Presses two buttons at one position in quick succession, as a double tap does. */
+export async function doubleTapThrough(firstName, secondName) {
+  await user.press(getButton(firstName));
+  await advanceTime(0);
+  await press(secondName);
+}
+
+/** Presses twice before the app can render. Without a position, each handler must guard itself. */
 export async function pressTwice(name) {
   const button = screen.getByRole('button', { name });
   await emitEvent(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    fireEvent.press(button, SCREEN_READER_PRESS);
+    fireEvent.press(button, SCREEN_READER_PRESS);
   });
   await advanceTime();
 }

@@ -30,6 +30,7 @@ export default function CalendarSheet({ title, initialDate, onClose }) {
           <Chip
             key={step}
             label={(step < 0 ? '−' : '+') + t('time.years', { count: Math.abs(step) })}
+            isRepeatable
             onPress={() => setDate(addCalendarMonths(date, 12 * step))}
             style={layout.grow}
           />

@@ -23,6 +23,7 @@ export default function StatusButton({ item, isLarge, onBeforeChange }) {
     <Touchable
       aria-label={`${item.name}: ${t(`status.${item.status}`)}`}
       accessibilityHint={t('items.statusHint', { status: t(`status.${nextStatus}`) })}
+      isRepeatable
       onPress={cycleStatus}
       style={[styles.button, isLarge && styles.largeButton]}
     >

@@ -13,8 +13,8 @@ import Typography from '../Typography';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-// Clears the tab bar and the quick add bar.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar with its floating button, and the quick add bar.
+const BOTTOM_OFFSET = 144;
 
 export default function Toast({ message, actionLabel, onClose }) {
   const { device } = useServices();

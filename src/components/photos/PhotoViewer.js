@@ -32,6 +32,7 @@ export default function PhotoViewer({ fileNames, initialIndex = 0, onClose }) {
               icon="chevron-back"
               label={t('photos.previous')}
               disabled={index === 0}
+              isRepeatable
               onPress={() => setIndex(index - 1)}
             />
             <Typography variant="label">{label}</Typography>
@@ -39,6 +40,7 @@ export default function PhotoViewer({ fileNames, initialIndex = 0, onClose }) {
               icon="chevron-forward"
               label={t('photos.next')}
               disabled={index === fileNames.length - 1}
+              isRepeatable
               onPress={() => setIndex(index + 1)}
             />
           </View>

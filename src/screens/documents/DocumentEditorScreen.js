@@ -26,6 +26,7 @@ export default function DocumentEditorScreen({ navigation, route }) {
   const openRenewalMenu = useRenewalMenu();
   const documentId = useRecordId(route.params?.documentId);
   const [{ data }] = useState(store.getState);
+  const [isReplacingPhotos, setIsReplacingPhotos] = useState(false);
   const document = findById(data.documents, documentId);
   const editor = useEditor({
     schema: createDocumentSchema(t),
@@ -49,13 +50,25 @@ export default function DocumentEditorScreen({ navigation, route }) {
   const startRenewal = () =>
     openRenewalMenu(document, (draftValues) => navigation.setParams({ draftValues }));
 
+  const photoField = (
+    <Field label={t('documents.photos', { used: photoFileNames.length, max: MAX_DOCUMENT_PHOTOS })}>
+      <PhotoField maxCount={MAX_DOCUMENT_PHOTOS} />
+    </Field>
+  );
+
   return (
     <FormScreen
       title={document ? t('documents.edit') : t('documents.new')}
       editor={editor}
       deleteAction={document && { label: t('documents.delete'), onPress: deleteDocument }}
     >
-      {isRenewal && <RenewalNotice oldFileNames={document.photoFileNames} />}
+      {isRenewal && (
+        <RenewalNotice
+          oldFileNames={document.photoFileNames}
+          onReplacePhotos={() => setIsReplacingPhotos(true)}
+        />
+      )}
+      {isReplacingPhotos && photoField}
       {document && !isRenewal && (
         <Button
           variant="tonal"
@@ -72,11 +85,7 @@ export default function DocumentEditorScreen({ navigation, route }) {
       </Columns>
       <ReminderField dateName="expiryDate" />
       <NoteField placeholder={t('documents.noteExample')} />
-      <Field
-        label={t('documents.photos', { used: photoFileNames.length, max: MAX_DOCUMENT_PHOTOS })}
-      >
-        <PhotoField maxCount={MAX_DOCUMENT_PHOTOS} />
-      </Field>
+      {!isReplacingPhotos && photoField}
     </FormScreen>
   );
 }

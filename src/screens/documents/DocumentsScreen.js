@@ -42,10 +42,6 @@ export default function DocumentsScreen({ navigation, route }) {
         </View>
       )}
       <ScrollContent hasFloatingButton>
-        <ReminderNotice />
-        {visibleDocuments.map((document) => (
-          <DocumentCard key={document.id} document={document} />
-        ))}
         {!hasDocuments && (
           <EmptyState
             illustration="documents"
@@ -54,6 +50,10 @@ export default function DocumentsScreen({ navigation, route }) {
             action={{ icon: 'add', label: t('documents.add'), onPress: addDocument }}
           />
         )}
+        <ReminderNotice />
+        {visibleDocuments.map((document) => (
+          <DocumentCard key={document.id} document={document} />
+        ))}
         {hasDocuments && visibleDocuments.length === 0 && (
           <EmptyState
             illustration="checkmark"

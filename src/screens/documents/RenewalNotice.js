@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from '../../components/Notice';
 
-export default function RenewalNotice({ oldFileNames }) {
+export default function RenewalNotice({ oldFileNames, onReplacePhotos }) {
   const { t } = useTranslation();
   const { value: fileNames, onChange } = useController({ name: 'photoFileNames' }).field;
   const newFileNames = fileNames.filter((fileName) => !oldFileNames.includes(fileName));
+
+  function replacePhotos() {
+    onChange(newFileNames);
+    onReplacePhotos();
+  }
+
   const replaceAction = {
     label: t('documents.replacePhotos'),
-    onPress: () => onChange(newFileNames),
+    onPress: replacePhotos,
   };
   return (
     <Notice

@@ -32,6 +32,7 @@ export default function QuantityField() {
           icon="remove"
           color="primary"
           label={t('items.decrease')}
+          isRepeatable
           onPress={() => stepQuantity(-1)}
         />
       }
@@ -40,6 +41,7 @@ export default function QuantityField() {
           icon="add"
           color="primary"
           label={t('items.increase')}
+          isRepeatable
           onPress={() => stepQuantity(1)}
         />
       }

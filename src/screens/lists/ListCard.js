@@ -9,6 +9,7 @@ import PackingBar from '../../components/progress/PackingBar';
 import Typography from '../../components/Typography';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useFormatter, useToday } from '../../hooks/useAppStore';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describeProgress, joinDetails } from '../../i18n/phrases';
 import { LIST_TYPE_TILES } from '../../theme/icons';
 import { layout } from '../../theme/layout';
@@ -19,6 +20,7 @@ export default function ListCard({ list, counts, children, ...props }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const changeDate = toCalendarDate(new Date(list.updatedAt));
   const changeText =
     changeDate === toCalendarDate(today)
@@ -28,7 +30,7 @@ export default function ListCard({ list, counts, children, ...props }) {
   return (
     <Card style={layout.stack} {...props}>
       <View style={layout.row}>
-        <IconTile {...LIST_TYPE_TILES[list.type]} />
+        {!isNarrow && <IconTile {...LIST_TYPE_TILES[list.type]} />}
         <View style={layout.fill}>
           <Typography variant="section">{list.name}</Typography>
           <Caption>{joinDetails([t(`lists.types.${list.type}`), changeText])}</Caption>

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_MS } from '../../../src/hooks/useDoubleTapGuard';
 import { getTranslator } from '../../../src/i18n/i18n';
 import { resolveLanguage } from '../../../src/i18n/languages';
 
@@ -5,14 +6,24 @@ import { resolveLanguage } from '../../../src/i18n/languages';
 export function createAppDriver(page, locale) {
   const t = getTranslator(resolveLanguage([locale.slice(0, 2)]));
   const getByRole = (role, name) => page.getByRole(role, { name, exact: true });
-  const tap = (name, role = 'button') => getByRole(role, name).first().click();
+  const tap = (name, role = 'button') => tapElement(getByRole(role, name).first());
+  let lastTapTime = 0;
+
+  // A script taps faster than a person, and the app would take that for a double tap.
+  async function tapElement(locator, options) {
+    await page.waitForTimeout(Math.max(0, lastTapTime + DOUBLE_TAP_MS - Date.now()));
+    await locator.click(options);
+    lastTapTime = Date.now();
+  }
 
   return {
     t,
     page,
     getByRole,
     tap,
-    tapRow: (name, role = 'button') => page.getByRole(role, { name }).first().click(),
+    tapRow: (name, role = 'button') => tapElement(page.getByRole(role, { name }).first()),
+    tapTwice: (name) => tapElement(getByRole('button', name), { clickCount: 2 }),
+    tapElement,
     openTab: (tabName) => tap(t(`tabs.${tabName}`), 'tab'),
     fillField: (label, text) => getByRole('textbox', label).last().fill(text),
     getVisibleText: (text) => page.getByText(text).filter({ visible: true }),
@@ -22,15 +33,6 @@ export function createAppDriver(page, locale) {
     async openApp(parameters) {
       await page.goto(`/?${new URLSearchParams(parameters)}`);
       await page.getByRole('heading').first().waitFor();
-    },
-
-    async pickDate(label, calendarDate) {
-      await page
-        .getByRole('button', { name: `${label}: ` })
-        .last()
-        .click();
-      await page.locator('input[type=date]').fill(calendarDate);
-      await tap(t('common.done'));
     },
 
     /** Presses `label` and answers the file chooser with `file`, a path or `{ name, mimeType, buffer }`. */

@@ -10,7 +10,7 @@ export async function visitLists({ t, ...app }) {
     -150,
   );
   await app.captureState('lists-swiped');
-  await app.getVisibleText(t('common.delete')).last().click();
+  await app.tapElement(app.getVisibleText(t('common.delete')).last());
   await app.captureState('list-delete-dialog');
   await app.tap(t('common.cancel'));
   await app.tapRow(t('lists.archived'));
@@ -19,7 +19,7 @@ export async function visitLists({ t, ...app }) {
   await app.captureState('lists-archived-empty');
   await app.goBack();
   await app.tap(t('lists.filters.missing'), 'radio');
-  await app.page.getByRole('checkbox').first().click();
+  await app.tapElement(app.page.getByRole('checkbox').first());
   await app.captureState('lists-missing');
   await app.tap(t('lists.filters.all'), 'radio');
   await app.tap(t('lists.new'));

@@ -54,4 +54,6 @@ export async function visitSettings({ t, ...app }) {
   await app.goBack();
   await app.tap(t('settings.deleteAll'));
   await app.captureState('settings-delete-dialog');
+  await app.openApp({ billing: 'lapsed' });
+  await app.captureState('cockpit-lapsed');
 }

@@ -36,9 +36,9 @@ export async function visitTravelMode({ t, page, ...app }) {
   await app.tap(t('search.clear'));
   await app.tap(t('departure.title'));
   const steps = await page.getByRole('checkbox').all();
-  for (const step of steps.slice(0, 3)) await step.click();
+  for (const step of steps.slice(0, 3)) await app.tapElement(step);
   await app.captureState('departure');
-  for (const step of steps.slice(3)) await step.click();
+  for (const step of steps.slice(3)) await app.tapElement(step);
   await app.captureState('departure-finished');
   await app.tap(t('departure.editSteps'));
   await app.captureState('departure-steps');
