@@ -76,9 +76,17 @@ export const findLabelKind = createWordLookup(
   }),
 );
 
-const findSheetWord = createWordLookup(({ importWords }) => ({ sheet: importWords.sheetNames }));
+const findSheetWord = createWordLookup(({ importWords }) => ({
+  sheet: importWords.sheetNames,
+  instructions: importWords.instructionSheetNames,
+}));
 
 /** True for a name that a spreadsheet program gives, such as "Sheet2". */
 export function isDefaultSheetName(sheetName) {
-  return findSheetWord(sheetName.replace(/\d{1,4}$/, '')) !== null;
+  return findSheetWord(sheetName.replace(/\d{1,4}$/, '')) === 'sheet';
+}
+
+/** True for the name of a sheet that explains a template, such as "Read me". */
+export function isInstructionSheetName(sheetName) {
+  return findSheetWord(sheetName) === 'instructions';
 }

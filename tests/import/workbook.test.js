@@ -94,3 +94,15 @@ test.each([
 
   expect(pickFields(result, 'name')).toEqual([['Pan']]);
 });
+
+test('leaves out an instruction sheet with a warning', () => {
+  const result = parseSheets({ 'Read me': [['Tick what you packed']], List: [['Pan']] });
+
+  expect(result).toMatchObject({ items: [{ name: 'Pan' }], warnings: [{ value: 'Read me' }] });
+});
+
+test('keeps the sheet name as the category under a title', () => {
+  const result = parseSheets({ Galley: [['Summer trip'], ['', 'Pan']], Locker: [['Hose']] });
+
+  expect(pickFields(result, 'categoryName').flat()).toEqual(['Galley', 'Locker']);
+});

@@ -1,4 +1,5 @@
 import { looksLikeHeading } from '../headingText';
+import { findLabelKind } from '../vocabulary';
 import { countFilledCells } from './cells';
 
 function getFirstText({ cells }) {
@@ -48,4 +49,20 @@ export function findHeadingRows(table) {
     return isDivided || (startsWithHeading && index === 0) || isHeadingRow(table, index);
   });
   return new Set(headingIndexes.map((index) => rows[index]));
+}
+
+/** True if `headingRows` are only the title of a sheet whose name already gives the category. */
+export function isSheetTitle({ rows, sheetName, categoryName, startsWithHeading }, headingRows) {
+  const hasOnlyLeadingHeadings = rows
+    .slice(0, headingRows.size)
+    .every((row) => headingRows.has(row));
+  const namesCategory = [...headingRows].some(
+    (row) => findLabelKind(getFirstText(row)) === 'category',
+  );
+  return (
+    Boolean(sheetName && categoryName) &&
+    !startsWithHeading &&
+    hasOnlyLeadingHeadings &&
+    !namesCategory
+  );
 }

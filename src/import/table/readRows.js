@@ -5,7 +5,7 @@ import { findLabelKind, findStatus } from '../vocabulary';
 import { joinCells } from './cells';
 import { readQuantityCell, readStatusCell, readWeightCell } from './cellValues';
 import { isTotalWeightHeader } from './header';
-import { findHeadingRows } from './headingRows';
+import { findHeadingRows, isSheetTitle } from './headingRows';
 import { resolveWeightUnit } from './weightUnits';
 
 const FIELDS = ['name', 'categoryName', 'quantity', 'status', 'storageLocation', 'weightGrams'];
@@ -65,6 +65,7 @@ function readRow(row, texts, context) {
 export function readRows(table) {
   const { rows, headers, fields } = table;
   const headingRows = findHeadingRows(table);
+  const hasTitle = !fields.includes('categoryName') && isSheetTitle(table, headingRows);
   const { getUnit, assumption } = resolveWeightUnit(table);
   const statusHeader = headers[fields.indexOf('status')] ?? '';
   const tickedStatus = findStatus(statusHeader) === 'missing' ? 'missing' : 'packed';
@@ -74,6 +75,7 @@ export function readRows(table) {
   const entries = rows.flatMap((row, index) => {
     if (row.cells.every((cell, columnIndex) => cell === headers[columnIndex])) return [];
     if (headingRows.has(row)) {
+      if (hasTitle) return [createWarningEntry(row.rowNumber, 'skippedText', joinCells(row))];
       categoryName = getCategoryName(removeTrailingColon(joinCells(row)));
       const isEmpty = index === rows.length - 1 || startsCategory(rows[index + 1]);
       return isEmpty ? [createWarningEntry(row.rowNumber, 'emptyCategory', joinCells(row))] : [];

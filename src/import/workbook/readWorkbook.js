@@ -2,7 +2,7 @@ import { loadSheetJs } from '../../export/loadSheetJs';
 import { createWarningEntry, getCategoryName } from '../entries';
 import { ImportError } from '../ImportError';
 import { assertColumnCount, assertRowCount } from '../sizeLimits';
-import { isDefaultSheetName } from '../vocabulary';
+import { isDefaultSheetName, isInstructionSheetName } from '../vocabulary';
 import { repackWorkbook } from './repackWorkbook';
 
 const CELL_ADDRESS_PATTERN = /^[A-Z]+\d+$/;
@@ -57,18 +57,25 @@ function readSheetRows(sheet) {
   return [...rows.values()];
 }
 
+/** Returns the warning code with which the sheet at `index` is left out, or null. */
+function getSkipCode(workbook, index) {
+  if (workbook.Workbook?.Sheets?.[index]?.Hidden) return 'hiddenSheet';
+  const { SheetNames: sheetNames } = workbook;
+  return sheetNames.length > 1 && isInstructionSheetName(sheetNames[index]) ? 'skippedText' : null;
+}
+
 /** Reads the .xlsx file `bytes`. Returns one block (see entries.js) per sheet with content. */
 export function readWorkbook(bytes) {
   const workbook = parseWorkbook(bytes);
   const sheets = workbook.SheetNames.map((sheetName, index) => ({
     sheetName,
     rows: readSheetRows(workbook.Sheets[sheetName]),
-    isHidden: Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden),
+    skipCode: getSkipCode(workbook, index),
   })).filter(({ rows }) => rows.length > 0);
-  const hasSeveralSheets = sheets.filter(({ isHidden }) => !isHidden).length > 1;
-  return sheets.map(({ sheetName, rows, isHidden }) => {
-    if (isHidden) {
-      return { ...createWarningEntry(rows[0].rowNumber, 'hiddenSheet', sheetName), sheetName };
+  const hasSeveralSheets = sheets.filter(({ skipCode }) => !skipCode).length > 1;
+  return sheets.map(({ sheetName, rows, skipCode }) => {
+    if (skipCode) {
+      return { ...createWarningEntry(rows[0].rowNumber, skipCode, sheetName), sheetName };
     }
     if (!hasSeveralSheets) return { rows, categoryName: null };
     const categoryName = isDefaultSheetName(sheetName) ? null : getCategoryName(sheetName.trim());
