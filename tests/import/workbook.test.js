@@ -102,7 +102,10 @@ test('leaves out an instruction sheet with a warning', () => {
 });
 
 test('keeps the sheet name as the category under a title', () => {
-  const result = parseSheets({ Galley: [['Summer trip'], ['', 'Pan']], Locker: [['Hose']] });
+  const result = parseSheets({
+    Galley: [['Summer trip'], ['', 'Pan'], ['', 'Mug']],
+    Locker: [['Hose']],
+  });
 
-  expect(pickFields(result, 'categoryName').flat()).toEqual(['Galley', 'Locker']);
+  expect(pickFields(result, 'categoryName').flat()).toEqual(['Galley', 'Galley', 'Locker']);
 });

@@ -52,17 +52,12 @@ export function findHeadingRows(table) {
 }
 
 /** True if `headingRows` are only the title of a sheet whose name already gives the category. */
-export function isSheetTitle({ rows, sheetName, categoryName, startsWithHeading }, headingRows) {
-  const hasOnlyLeadingHeadings = rows
-    .slice(0, headingRows.size)
-    .every((row) => headingRows.has(row));
-  const namesCategory = [...headingRows].some(
-    (row) => findLabelKind(getFirstText(row)) === 'category',
-  );
+export function isSheetTitle(table, headingRows) {
+  const { rows, fields, sheetName, categoryName, startsWithHeading } = table;
+  if (!sheetName || !categoryName || startsWithHeading) return false;
+  const startsCategory = (row) => headingRows.has(row) || row.cells[fields.indexOf('categoryName')];
+  const isUsualCategory = (row) => findLabelKind(getFirstText(row)) === 'category';
   return (
-    Boolean(sheetName && categoryName) &&
-    !startsWithHeading &&
-    hasOnlyLeadingHeadings &&
-    !namesCategory
+    !rows.slice(headingRows.size).some(startsCategory) && ![...headingRows].some(isUsualCategory)
   );
 }

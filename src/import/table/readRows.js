@@ -65,7 +65,7 @@ function readRow(row, texts, context) {
 export function readRows(table) {
   const { rows, headers, fields } = table;
   const headingRows = findHeadingRows(table);
-  const hasTitle = !fields.includes('categoryName') && isSheetTitle(table, headingRows);
+  const hasTitle = isSheetTitle(table, headingRows);
   const { getUnit, assumption } = resolveWeightUnit(table);
   const statusHeader = headers[fields.indexOf('status')] ?? '';
   const tickedStatus = findStatus(statusHeader) === 'missing' ? 'missing' : 'packed';
