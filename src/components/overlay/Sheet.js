@@ -76,7 +76,12 @@ export default function Sheet({ title, footer, isLocked = false, onClose, childr
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
               <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />
-              <OverlayTitle variant="headline" numberOfLines={3} style={layout.fill}>
+              <OverlayTitle
+                variant="headline"
+                maxFontSizeMultiplier={1.4}
+                numberOfLines={3}
+                style={layout.fill}
+              >
                 {title}
               </OverlayTitle>
               <IconButton

@@ -39,7 +39,9 @@ export default function FormatCards({ value, onSelect }) {
               )}
               {isLocked ? <PremiumBadge /> : <SelectionMark isSelected={isSelected} size={24} />}
             </View>
-            <Typography variant="bodyStrong">{t(`export.formats.${format}.title`)}</Typography>
+            <Typography variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+              {t(`export.formats.${format}.title`)}
+            </Typography>
             <Caption>{t(`export.formats.${format}.text`)}</Caption>
           </Card>
         );

@@ -51,7 +51,13 @@ export default function QuickAddCategory({ listId, category, onChange }) {
       style={styles.button}
     >
       <View style={[styles.pill, { backgroundColor: colors.neutralFill }]}>
-        <Typography variant="captionStrong" color="neutral" numberOfLines={1} style={layout.shrink}>
+        <Typography
+          variant="captionStrong"
+          maxFontSizeMultiplier={1.2}
+          color="neutral"
+          numberOfLines={1}
+          style={layout.shrink}
+        >
           {category?.name ?? title}
         </Typography>
         <Icon name="chevron-down" size={14} color="neutral" />

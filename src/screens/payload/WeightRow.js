@@ -4,9 +4,6 @@ import { useFormatter } from '../../hooks/useAppStore';
 
 export default function WeightRow({ grams, ...props }) {
   const formatter = useFormatter();
-  return (
-    <Row {...props}>
-      <Typography variant="bodyStrong">{formatter.formatWeight(grams)}</Typography>
-    </Row>
-  );
+  const weight = <Typography variant="bodyStrong">{formatter.formatWeight(grams)}</Typography>;
+  return <Row detail={weight} {...props} />;
 }

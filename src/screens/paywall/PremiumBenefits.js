@@ -19,11 +19,11 @@ const MIN_HEIGHT_FOR_PICTURE = 760;
 export default function PremiumBenefits({ leadingBenefit }) {
   const { t } = useTranslation();
   const { sky } = getSceneryColors(useIsDark());
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const benefits = [...new Set([leadingBenefit, ...Object.keys(BENEFIT_ICONS)])];
   return (
     <>
-      {height >= MIN_HEIGHT_FOR_PICTURE && (
+      {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
         <View style={[styles.picture, { backgroundColor: sky }]}>
           <Landscape scene="cover" height={124} />
         </View>

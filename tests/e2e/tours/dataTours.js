@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { getFixturePath, PHOTO_PATH } from '../support/fixturePaths';
 
 export async function visitImport({ t, ...app }) {
@@ -29,6 +31,10 @@ export async function visitBackup({ t, ...app }) {
   await app.captureState('restore');
   await app.tap(t('backup.replace'));
   await app.getVisibleText(t('backup.restored')).waitFor();
+  await app.page.clock.setSystemTime(addDays(new Date(), 100));
+  await app.openApp({});
+  await app.scrollDown();
+  await app.captureState('cockpit-backup-due');
 }
 
 export async function visitRecovery({ page, ...app }) {

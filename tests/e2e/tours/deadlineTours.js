@@ -12,7 +12,14 @@ export async function visitDocuments({ t, ...app }) {
   await app.captureState('document-renewal-menu');
   await app.tapRow(t('time.years', { count: 2 }));
   await app.captureState('document-renewal');
+  await app.tap(t('documents.replacePhotos'));
+  await app.captureState('document-renewal-photos');
   await app.tap(t('common.save'));
+  await app.tapRow(t('documents.renew'));
+  await app.tapRow(t('time.years', { count: 2 }));
+  await app.tap(t('common.save'));
+  await app.tapRow(t('documents.dueFilter'), 'radio');
+  await app.captureState('documents-none-due');
   await app.tap(t('documents.new'));
   await app.page.getByRole('combobox').selectOption('other');
   await app.tap(t('common.save'));

@@ -1,3 +1,5 @@
+import { DEFAULT_DEPARTURE_STEPS } from '../../../src/domain/departureCheck';
+
 export async function visitPackMode({ t, ...app }) {
   await app.openApp({ scenario: 'sample' });
   await app.tap(t('pack.title'));
@@ -44,6 +46,13 @@ export async function visitTravelMode({ t, page, ...app }) {
   await app.captureState('departure-steps');
   await app.tap(t('departure.steps.gas'));
   await app.captureState('departure-step-editor');
+  await app.closeTopmost();
+  for (const { id } of DEFAULT_DEPARTURE_STEPS) {
+    await app.tap(t(`departure.steps.${id}`));
+    await app.tap(t('departure.deleteStep'));
+  }
+  await app.goBack();
+  await app.captureState('departure-empty');
 }
 
 export async function visitPayload({ t, ...app }) {
