@@ -18,14 +18,14 @@ const headerSchema = z.object({
 const photoLineSchema = z.object({
   type: z.literal('photo'),
   fileName: z.string(),
-  base64: z.string().refine((text) => text.length % 4 === 0 && !NON_BASE64_PATTERN.test(text)),
+  base64: z.string(),
 });
 
 const endLineSchema = z.object({ type: z.literal('end') });
 
 /**
- * Reads and validates a whole backup, and returns `{ createdAt, data }`. `onPhoto(fileName, base64)`
- * receives only names that the validated records refer to, so a name is never a path.
+ * Reads a whole backup and returns `{ createdAt, data }`. `onPhoto(fileName, base64)` receives
+ * only names that the validated records refer to, so a name is never a path.
  */
 export async function readBackup({ readBytes, onPhoto, onProgress }) {
   const readLine = createLineReader(readBytes);
@@ -53,9 +53,19 @@ export async function readBackup({ readBytes, onPhoto, onProgress }) {
   while (pendingFileNames.size > 0) {
     const { fileName, base64 } = await parseNextLine(photoLineSchema.parse);
     if (!pendingFileNames.delete(fileName)) throw new DataError('backupDamaged');
-    await onPhoto?.(fileName, base64);
+    await onPhoto(fileName, base64);
     onProgress(1 - pendingFileNames.size / photoCount);
   }
   await parseNextLine(endLineSchema.parse);
   return { createdAt, data };
+}
+
+function assertBase64(fileName, base64) {
+  if (base64.length % 4 !== 0 || NON_BASE64_PATTERN.test(base64))
+    throw new DataError('backupDamaged');
+}
+
+/** Like `readBackup`, but checks the photos instead of passing them on. */
+export function validateBackup({ readBytes, onProgress }) {
+  return readBackup({ readBytes, onPhoto: assertBase64, onProgress });
 }

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { readBackup } from '../backup/readBackup';
+import { readBackup, validateBackup } from '../backup/readBackup';
 import { writeBackup } from '../backup/writeBackup';
 import { DataError } from '../domain/DataError';
 import { getPhotoFileNames, removeMissingPhotos } from '../domain/photoReferences';
@@ -29,7 +29,7 @@ export async function createBackup(store, directory, onProgress) {
 
 /** Validates the whole of `file`, from `files.pickFile()`. Returns `{ createdAt, data }`. */
 export function inspectBackup(file, onProgress) {
-  return file.readChunks((readBytes) => readBackup({ readBytes, onProgress }));
+  return file.readChunks((readBytes) => validateBackup({ readBytes, onProgress }));
 }
 
 /** Replaces all data with `backup`, the result of `inspectBackup(file)`, or changes nothing. */
