@@ -21,7 +21,10 @@ export function useDoubleTapGuard(onPress, isRepeatable = false) {
   const previousTapRef = useContext(PreviousTapContext);
 
   return function handlePress({ nativeEvent }) {
-    const tap = { controlId, time: Date.now(), x: nativeEvent.pageX, y: nativeEvent.pageY };
+    // The event's own time, since the first tap's render can delay this handler. A touch event
+    // spells it `timestamp`, and a click event `timeStamp`.
+    const time = nativeEvent.timestamp ?? nativeEvent.timeStamp;
+    const tap = { controlId, time, x: nativeEvent.pageX, y: nativeEvent.pageY };
     const isRepetition = isRepeatable && previousTapRef.current?.controlId === controlId;
     if (!isRepetition && isSecondTap(tap, previousTapRef.current)) return;
     previousTapRef.current = tap;
