@@ -102,6 +102,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     borderLeftWidth: 1,
     borderRightWidth: 1,
+    // Stands in for the last slice's border, since FlashList ignores a height change of 1 pt.
+    paddingBottom: 1,
     overflow: 'hidden',
   },
   firstSlice: {
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   lastSlice: {
+    paddingBottom: 0,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
