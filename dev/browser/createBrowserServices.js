@@ -13,6 +13,9 @@ import { downloadFile, pickBrowserFile } from './fileTransfer';
 // localStorage holds only about 5 MB, so the preview's photos are smaller than the phone's.
 const PHOTO_WIDTH_PX = 800;
 
+// A phone needs a moment to copy a backup, during which the app shows its progress.
+const COPY_DURATION_MS = 1500;
+
 async function pickPhotoBase64() {
   const file = await pickBrowserFile('image/*');
   if (!file) return null;
@@ -44,8 +47,13 @@ function createBackButtonSubscriber() {
   return presses.subscribe;
 }
 
+async function downloadAfterDelay(fileName, chunks) {
+  await new Promise((resolve) => setTimeout(resolve, COPY_DURATION_MS));
+  downloadFile(fileName, chunks);
+}
+
 const files = {
-  pickDirectory: async () => createMemoryDirectory(downloadFile),
+  pickDirectory: async () => createMemoryDirectory(downloadAfterDelay),
   async clearCache() {},
   async pickFile() {
     const file = await pickBrowserFile();

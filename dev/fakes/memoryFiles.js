@@ -22,7 +22,7 @@ export function createMemoryDirectory(onFile) {
     async writeFile(fileName, write) {
       const chunks = [];
       await write((bytes) => chunks.push(bytes));
-      onFile(fileName, chunks);
+      await onFile(fileName, chunks);
     },
   };
 }

@@ -25,7 +25,10 @@ export async function visitBackup({ t, ...app }) {
   await app.openTab('settings');
   await app.tapRow(t('backup.create'));
   await app.captureState('backup-dialog');
-  const download = await app.downloadFile(t('backup.chooseDirectory'));
+  const downloadEvent = app.page.waitForEvent('download');
+  await app.tap(t('backup.chooseDirectory'));
+  await app.captureState('backup-progress');
+  const download = await downloadEvent;
   await app.captureState('backup-written');
   await app.chooseFile(t('backup.restore'), await download.path());
   await app.captureState('restore');
@@ -43,4 +46,25 @@ export async function visitRecovery({ page, ...app }) {
   await page.evaluate(() => localStorage.setItem('activeGeneration', '{'));
   await app.openApp({});
   await app.captureState('recovery');
+}
+
+export async function visitSaveError({ t, page, ...app }) {
+  await app.openApp({ scenario: 'sample' });
+  await app.tap(t('pack.title'));
+  await page.evaluate(() => delete Storage.prototype.setItem);
+  await app.tap(t('status.packed'));
+  await app.getVisibleText(t('errors.saveFailed')).waitFor();
+  await app.captureState('save-error');
+}
+
+export async function visitRenderError({ t, page, ...app }) {
+  await app.openApp({ scenario: 'sample' });
+  await page.evaluate(() => {
+    // The Payload screen needs this constructor, and React logs the error that it catches.
+    delete window.Float64Array;
+    console.error = () => {};
+  });
+  await app.tapRow(t('payload.title'));
+  await app.getByRole('heading', t('recovery.renderErrorTitle')).waitFor();
+  await app.captureState('render-error');
 }

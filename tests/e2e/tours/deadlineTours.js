@@ -54,4 +54,9 @@ export async function visitService({ t, ...app }) {
   await app.closeTopmost();
   await app.tapRow('Two front tyres');
   await app.captureState('service-entry-editor');
+  await app.tapRow(t('service.currency'));
+  await app.captureState('service-currency');
+  await app.closeTopmost();
+  await app.tap(t('service.deleteEntry'));
+  await app.captureState('service-delete-dialog');
 }
