@@ -3,7 +3,12 @@ import { selectIsPremium } from '../../src/store/selectors';
 import { shareExport } from '../../src/store/shareLists';
 import { createDeferred } from '../support/createDeferred';
 import { getScheduledDates } from '../support/createTestServices';
-import { buildDocument, buildList, readStoredData } from '../support/seedData';
+import {
+  buildDocument,
+  buildList,
+  createSeededServices,
+  readStoredData,
+} from '../support/seedData';
 import { startSeededStore, startTestStore, waitForSubscribers } from '../support/startTestStore';
 
 const SEED = {
@@ -97,4 +102,14 @@ test('a reminder update in flight leaves no reminder', async () => {
   await waitForSubscribers();
 
   expect(getScheduledDates(store.services)).toEqual([]);
+});
+
+test('leaves no record after a load that could not list the keys', async () => {
+  const services = await createSeededServices(SEED);
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('database is locked'));
+  const store = await startTestStore(services);
+
+  await store.deleteAllData();
+
+  expect(await services.storage.getAllKeys()).toEqual(['entitlement']);
 });

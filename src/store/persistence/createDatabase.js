@@ -36,6 +36,17 @@ export function createDatabase(storage) {
     return highestGeneration;
   }
 
+  /** Registers and returns the stored keys, which a failed load may have left unknown. */
+  async function scanKeys() {
+    const allKeys = await storage.getAllKeys();
+    const keys = allKeys.filter((key) => key === ACTIVE_GENERATION_KEY || parseGeneration(key));
+    for (const key of keys) {
+      if (!storedValues.has(key)) storedValues.set(key, UNKNOWN_VALUE);
+    }
+    highestGeneration = Math.max(highestGeneration, ...keys.map(parseGeneration));
+    return keys;
+  }
+
   function getChangedEntries(entries) {
     return [...entries].filter(([key, value]) => storedValues.get(key) !== value);
   }
@@ -69,10 +80,7 @@ export function createDatabase(storage) {
   return {
     /** Returns the stored data, or null if there is none. Writes nothing. */
     async loadData() {
-      const allKeys = await storage.getAllKeys();
-      const keys = allKeys.filter((key) => key === ACTIVE_GENERATION_KEY || parseGeneration(key));
-      keys.forEach((key) => storedValues.set(key, UNKNOWN_VALUE));
-      highestGeneration = Math.max(0, ...keys.map(parseGeneration));
+      const keys = await scanKeys();
       if (!keys.includes(ACTIVE_GENERATION_KEY)) return null;
 
       const { data, generation } = await readActiveGeneration(storage);
@@ -85,9 +93,13 @@ export function createDatabase(storage) {
     saveData: (data) => writeGeneration(data, activeGeneration ?? allocateGeneration()),
 
     /** Writes a new generation and activates it last, so the replacement is atomic. */
-    replaceData: (data) => writeGeneration(data, allocateGeneration()),
+    async replaceData(data) {
+      await scanKeys();
+      await writeGeneration(data, allocateGeneration());
+    },
 
     async deleteData() {
+      await scanKeys();
       await removeKeys([ACTIVE_GENERATION_KEY]);
       activeGeneration = null;
       await removeKeys([...storedValues.keys()]).catch(ignoreError);
