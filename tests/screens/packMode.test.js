@@ -83,3 +83,13 @@ test('celebrates a fully packed list', async () => {
   expect(screen.getByText('Ready to roll')).toBeOnTheScreen();
   expect(device.playSuccessHaptic).toHaveBeenCalledTimes(1);
 });
+
+test('stays on the current card when Undo cannot be saved', async () => {
+  const services = await renderPackMode(['Kettle', 'Mugs']);
+  await press('Packed');
+  failWrites(services);
+
+  await pressInOrder('Undo', 'Close');
+
+  expect(screen.getByRole('heading', { name: 'Mugs' })).toBeOnTheScreen();
+});

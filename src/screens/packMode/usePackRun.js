@@ -16,22 +16,23 @@ export function usePackRun(listId) {
   );
   const [answers, setAnswers] = useState([]);
 
-  /** A step whose write fails is taken back, like the status itself. */
-  async function saveStep(item, status) {
+  /** Resolves to false if the write failed, in which case the caller takes its step back. */
+  function saveStatus(item, status) {
     changeStatus(item, status);
-    if (!(await store.flushWritesAfterFrame()))
-      setAnswers((currentAnswers) => currentAnswers.slice(0, answers.length));
+    return store.flushWritesAfterFrame();
   }
 
-  function addAnswer(answer) {
+  async function addAnswer(answer) {
     setAnswers([...answers, answer]);
-    if (answer !== 'skipped') saveStep(queue[answers.length], answer);
+    if (answer === 'skipped' || (await saveStatus(queue[answers.length], answer))) return;
+    setAnswers((currentAnswers) => currentAnswers.slice(0, answers.length));
   }
 
-  function undoAnswer() {
+  async function undoAnswer() {
     const item = queue[answers.length - 1];
     setAnswers(answers.slice(0, -1));
-    if (answers.at(-1) !== 'skipped') saveStep(item, item.status);
+    if (answers.at(-1) === 'skipped' || (await saveStatus(item, item.status))) return;
+    setAnswers(answers);
   }
 
   const countAnswers = (answer) => answers.filter((other) => other === answer).length;
