@@ -136,3 +136,12 @@ test('half-typed text does not keep a deleted list open', async () => {
 
   expect(screen.getByText('No lists yet')).toBeOnTheScreen();
 });
+
+test('keeps half-typed text while the search is open', async () => {
+  await renderListDetail([]);
+  await fillField(FIELD_LABEL, 'Wo');
+
+  await pressInOrder('Search', 'Close search');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Wo');
+});

@@ -119,7 +119,7 @@ export default function ListDetail({ listId }) {
           <ListEmptyState listId={listId} query={query} onShowAll={() => selectStatus('all')} />
         }
       />
-      {!isSearching && <QuickAddBar listId={listId} onItemAdded={revealItem} />}
+      <QuickAddBar listId={listId} isHidden={isSearching} onItemAdded={revealItem} />
     </Screen>
   );
 }

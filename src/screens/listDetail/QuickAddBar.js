@@ -20,7 +20,7 @@ import QuickAddCategory from './QuickAddCategory';
 import QuickAddSuggestions from './QuickAddSuggestions';
 
 /** The typed text lives here, so a keystroke renders no item row. */
-export default function QuickAddBar({ listId, onItemAdded }) {
+export default function QuickAddBar({ listId, isHidden, onItemAdded }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const colors = useColors();
@@ -69,7 +69,7 @@ export default function QuickAddBar({ listId, onItemAdded }) {
   };
 
   return (
-    <View style={[styles.bar, barStyle]}>
+    <View style={[styles.bar, barStyle, isHidden && styles.hidden]}>
       {wasFocused && (
         <QuickAddSuggestions
           listId={listId}
@@ -109,5 +109,6 @@ export default function QuickAddBar({ listId, onItemAdded }) {
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10, borderTopWidth: 1 },
+  hidden: { display: 'none' },
   input: { paddingRight: 0 },
 });
